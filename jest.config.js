@@ -1,4 +1,10 @@
-const ES_MODULE_PACKAGES = ['lucide-react-native', 'reanimated-color-picker', '@exodus/bytes'];
+const ES_MODULE_PACKAGES = [
+  'lucide-react-native',
+  'reanimated-color-picker',
+  '@exodus/bytes',
+  'linebreak',
+  'unicode-trie',
+];
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
