@@ -71,15 +71,22 @@ function charactersOf(code: string): string {
   return [...new Set(codePoints)].join('');
 }
 
-const languages = locales.filter(isLanguageOrScriptVariant).flatMap((code) => {
-  const name = displayName(code, 'en');
-  const characters = charactersOf(code);
-  return name && characters ? { code, name, nativeName: displayName(code, code) ?? name, characters } : [];
-});
+export function writeLanguages(): void {
+  const languages = locales.filter(isLanguageOrScriptVariant).flatMap((code) => {
+    const name = displayName(code, 'en');
+    const characters = charactersOf(code);
+    return name && characters ? { code, name, nativeName: displayName(code, code) ?? name, characters } : [];
+  });
 
-writeConstants({
-  name: 'languages',
-  credit: `Names and main exemplar characters, in both cases, from Unicode CLDR ${load('cldr-core/package.json').version}.`,
-  declaration: 'LANGUAGES: readonly { code: string; name: string; nativeName: string; characters: string }[]',
-  entries: languages.sort((a, b) => a.name.localeCompare(b.name, 'en')).map((entry) => JSON.stringify(entry)),
-});
+  languages.sort((a, b) => a.name.localeCompare(b.name, 'en'));
+  const { version } = load('cldr-core/package.json');
+  writeConstants(
+    'languages',
+    `Names and main exemplar characters, in both cases, from Unicode CLDR ${version}.`,
+    [
+      'export const LANGUAGES: readonly { code: string; name: string; nativeName: string; characters: string }[] = [',
+      ...languages.map((language) => `  ${JSON.stringify(language)},`),
+      '];',
+    ],
+  );
+}

@@ -1,0 +1,7 @@
+import { writeJoiningLetters } from './joiningLetters';
+import { writeLanguages } from './languages';
+import { writeUnicodeBlocks } from './unicodeBlocks';
+
+writeLanguages();
+writeUnicodeBlocks();
+writeJoiningLetters();
