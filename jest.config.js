@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   'linebreak',
   'unicode-trie',
 ];
+const FONT_PACKAGES = ['dejavu-fonts-ttf', 'source-sans', 'font-awesome'];
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -17,7 +18,7 @@ function project(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      untransformed.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      untransformed.replace('(?!(', `(?!(${[...ES_MODULE_PACKAGES, ...FONT_PACKAGES].join('|')}|`),
       ...otherPatterns,
     ],
   };
