@@ -12,3 +12,6 @@ export interface SampleFont {
   /** The font file, as the bundler serves it. */
   asset: number | string;
 }
+
+export const draws = ({ characterRanges }: FontDetails, codePoint: number) =>
+  characterRanges.some(([first, last]) => first <= codePoint && codePoint <= last);

@@ -1,6 +1,6 @@
 import { FontError } from '@/modules/font-catalog/src/interfaces/errors';
 import type { CatalogReport, FontCatalog, FontServices } from '@/modules/font-catalog/types';
-import type { SampleFont } from './sampleFont';
+import { draws, type SampleFont } from './sampleFont';
 import { SAMPLE_FONTS } from './sampleFonts.generated';
 import { drawingCalls, loadSampleFace } from './sampleGraphics';
 
@@ -18,8 +18,7 @@ function findFont(postScriptName: string): SampleFont {
 }
 
 const covers = ({ details, invisibles }: SampleFont, codePoint: number) =>
-  invisibles.includes(codePoint) ||
-  details.characterRanges.some(([first, last]) => first <= codePoint && codePoint <= last);
+  invisibles.includes(codePoint) || draws(details, codePoint);
 
 function createSampleCatalog(mode: SampleMode): FontCatalog {
   const fonts = mode === 'empty' ? [] : SAMPLE_FONTS.map(({ record }) => record);
