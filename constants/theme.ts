@@ -55,5 +55,8 @@ export const typeScale = {
 
 export const TOUCH_TARGET = 44;
 
+/** Lets each of two overlaid fonts show through the other. */
+export const OVERLAY_OPACITY = 0.6;
+
 /** Window widths from which menus are popovers, and from which the top bar is one line. */
 export const breakpoints = { popover: 640, oneLineBar: 1120 } as const;

@@ -1,0 +1,103 @@
+import { space } from '@/constants/theme';
+import { joinClusters } from '@/context/coverage/analyzeText';
+import { sampleOf, type SampledFont, type SampleText } from '@/context/coverage/fontSample';
+import type { Sample } from '@/context/coverage/types';
+import type { Face, TextExtents } from '@/modules/font-catalog/types';
+
+/** Room on both sides of a sample, which overhanging ink may use. */
+export const SAMPLE_GUTTER = space.lg;
+
+/** In em. Fonts' own line metrics are ignored, so rows share a baseline unless their ink needs more. */
+const LINE = { above: 1, below: 0.3 };
+/** In em: few texts average a narrower character, and few letters overhang further. */
+const NARROW_ADVANCE = 0.35;
+const LARGE_OVERHANG = 0.4;
+const TYPICAL_ADVANCE = 0.5;
+
+export interface SampleFrame {
+  size: number;
+  width: number;
+  wrap: boolean;
+  maxLines: number;
+  /** In em. Without it, lines are as far apart as their ink needs. */
+  lineSpacing?: number;
+}
+
+export interface SampleLayout {
+  /** Cut to a little more than the frame can show. */
+  sample: Sample;
+  size: number;
+  /** From the top to the first baseline, and from the last baseline to the bottom. */
+  above: number;
+  below: number;
+  lineHeight: number;
+  left: number;
+  right: number;
+}
+
+/** Fits a font's sample to a frame so that none of its ink is clipped. */
+export function layOutInFrame(
+  font: SampledFont,
+  text: SampleText,
+  { size, width, wrap, maxLines, lineSpacing }: SampleFrame,
+  measure: (line: string) => TextExtents,
+): SampleLayout {
+  const roomInEm = (width * (wrap ? maxLines + 1 : 1)) / size;
+  let sample: Sample;
+  let line: string;
+  let ink: TextExtents;
+  // Shaping is the cost of a keystroke, so text far beyond the frame is left out.
+  for (let count = Math.max(1, Math.ceil(roomInEm / NARROW_ADVANCE)); ; count *= 2) {
+    sample = sampleOf(font, text, wrap, count);
+    line = joinClusters(sample.runs).replace(/\n/g, ' ');
+    ink = measure(line);
+    const available = sample.isOwnSample ? font.ownSample.length : text.clusters.length;
+    if (count >= available || ink.advance >= roomInEm) break;
+  }
+
+  // Any word can end up at the edge of a wrapped line.
+  const edgeWords = wrap && size * LARGE_OVERHANG > SAMPLE_GUTTER ? [...new Set(line.split(' '))] : [];
+  const edges = [ink, ...edgeWords.map(measure)];
+  const room = (least: number, reach: number) => Math.max(Math.round(least), Math.ceil(reach * size) + 1);
+  const above = room(LINE.above * size, ink.top);
+  const below = room(LINE.below * size + 1, ink.bottom);
+
+  return {
+    sample,
+    size,
+    above,
+    below,
+    lineHeight: lineSpacing ? Math.round(lineSpacing * size) : above + below,
+    left: room(SAMPLE_GUTTER, Math.max(...edges.map((edge) => edge.left))),
+    right: room(SAMPLE_GUTTER, Math.max(...edges.map((edge) => edge.right))),
+  };
+}
+
+/**
+ * The box that puts a face's baselines where the layout has them. Text engines centre ascent and descent
+ * in the line; padding makes up what that leaves short, and a negative margin takes back what is over.
+ */
+export function textBox(
+  { size, above, below, lineHeight, left, right }: SampleLayout,
+  { ascent, descent }: Face,
+) {
+  const baseline = Math.round((lineHeight + (ascent - descent) * size) / 2);
+  const top = above - baseline;
+  const bottom = below - (lineHeight - baseline);
+  return {
+    fontSize: size,
+    lineHeight,
+    paddingTop: Math.max(0, top),
+    marginTop: Math.min(0, top),
+    paddingBottom: Math.max(0, bottom),
+    marginBottom: Math.min(0, bottom),
+    paddingLeft: left,
+    paddingRight: right,
+  };
+}
+
+/** The height to hold for a sample whose face is not ready. */
+export function expectedHeight(clusterCount: number, { size, width, wrap, maxLines }: SampleFrame): number {
+  const lines = wrap ? Math.min(maxLines, Math.ceil((clusterCount * TYPICAL_ADVANCE * size) / width)) : 1;
+  return Math.max(1, lines) * (Math.round(LINE.above * size) + Math.round(LINE.below * size + 1));
+}

@@ -1,0 +1,56 @@
+import { SAMPLE_MAX_CHARACTERS } from '@/constants/limits';
+import type { FontServices } from '@/modules/font-catalog/types';
+import { createCatalogStore } from './catalog/catalogStore';
+import { createFontCache } from './catalog/fontCache';
+import { createColumnsStore } from './columns/columnsStore';
+import { createCoverageStore } from './coverage/coverageStore';
+import { createFavoritesStore } from './favorites/favoritesStore';
+import { createLanguageStore } from './languages/languageStore';
+import { createDraftStore } from './sample/draftStore';
+import { createRecentsStore } from './sample/recentsStore';
+import { createSettingsStore } from './settings/settingsStore';
+import { createSheetStore } from './sheets/sheetStore';
+import type { StorageRecovery } from './storage/storedStore';
+import { createToastStore } from './toasts/toastStore';
+import { counted } from './wording';
+
+export function createStores(services: FontServices) {
+  const { platform } = services;
+  const toasts = createToastStore();
+  const recovery: StorageRecovery = {
+    makeRoom: () => platform.dropSnapshot(),
+    onWriteFailed: () => toasts.show("Couldn't save. The change holds until you close the app."),
+  };
+  const settings = createSettingsStore(recovery);
+  const columns = createColumnsStore(recovery);
+  const favorites = createFavoritesStore(recovery);
+  const recents = createRecentsStore(recovery);
+  const catalog = createCatalogStore(services);
+  const languages = createLanguageStore(catalog);
+
+  return {
+    platform,
+    toasts,
+    settings,
+    columns,
+    favorites,
+    recents,
+    catalog,
+    languages,
+    coverage: createCoverageStore(settings, catalog),
+    draft: createDraftStore(settings, recents, () =>
+      toasts.show(`The sample was cut to ${counted(SAMPLE_MAX_CHARACTERS, 'character')}`),
+    ),
+    faces: createFontCache((postScriptName) => platform.loadFace(postScriptName)),
+    details: createFontCache((postScriptName) => platform.readDetails(postScriptName)),
+    sheets: createSheetStore(),
+
+    /** Reads everything that the first screen depends on. */
+    async restore() {
+      await Promise.all([settings.load(), columns.load(), favorites.load(), recents.load()]);
+      if (columns.getState().columns.some(({ query }) => query.languages.length > 0)) await languages.load();
+    },
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
