@@ -1,0 +1,17 @@
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useStores } from './useStores';
+
+/** Every language, once they have loaded. */
+export function useLanguages() {
+  const { languages, toasts } = useStores();
+  useEffect(() => {
+    languages.load().catch(() => toasts.show("Couldn't load the languages"));
+  }, [languages, toasts]);
+  return useStore(languages, (state) => state.languages);
+}
+
+export function useChosenLanguages(codes: readonly string[]) {
+  const languages = useStore(useStores().languages, (state) => (codes.length > 0 ? state.languages : null));
+  return useMemo(() => languages?.filter(({ code }) => codes.includes(code)) ?? [], [languages, codes]);
+}

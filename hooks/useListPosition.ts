@@ -1,0 +1,70 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { Row } from '@/context/columns/buildRows';
+import { useStores } from './useStores';
+
+const SETTLED_AFTER_MS = 200;
+/** How far the user scrolls one way before the controls fold or return. */
+const DELIBERATE_SCROLL = 48;
+/** Nearer to the end of a list, the room that folding gives would undo the scroll. */
+const FOLDABLE_OVERFLOW = 240;
+
+/** Props that open a column's list where it was left, keep that place, and report the user's direction. */
+export function useListPosition(
+  column: number,
+  listRef: RefObject<LegendListRef | null>,
+  rows: readonly Row[],
+  onScrolled: (downward: boolean) => void,
+) {
+  const { columns } = useStores();
+  const gestureFrom = useRef<number | null>(null);
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(settling.current), []);
+  // Without a list there is no scrolling back up, so the controls must not stay folded.
+  useEffect(() => () => onScrolled(false), [onScrolled]);
+
+  const [initialScrollIndex] = useState(() => {
+    const { topRow, scrollOffset } = columns.getState().columns[column].position;
+    const index = topRow === null ? -1 : rows.findIndex(({ font }) => font.postScriptName === topRow);
+    return index < 0 ? undefined : { index, viewOffset: -scrollOffset };
+  });
+
+  function settle() {
+    gestureFrom.current = null;
+    const list = listRef.current?.getState();
+    const top: Row | undefined = list?.data[list.start];
+    if (!list || !top) return;
+    columns.setPosition(column, {
+      topRow: list.scroll > 0 ? top.font.postScriptName : null,
+      scrollOffset: Math.max(0, Math.round(list.scroll - list.positionAtIndex(list.start))),
+    });
+  }
+
+  function onScroll() {
+    clearTimeout(settling.current);
+    settling.current = setTimeout(settle, SETTLED_AFTER_MS);
+
+    const list = listRef.current?.getState();
+    if (!list) return;
+    const travelled = list.scroll - (gestureFrom.current ?? list.scroll);
+    if (list.scroll <= 0) onScrolled(false);
+    else if (Math.abs(travelled) > DELIBERATE_SCROLL && list.distanceFromEnd > FOLDABLE_OVERFLOW) {
+      gestureFrom.current = list.scroll;
+      onScrolled(travelled > 0);
+    }
+  }
+
+  return {
+    initialScrollIndex,
+    onScroll,
+    onUserScroll() {
+      gestureFrom.current = listRef.current?.getState().scroll ?? null;
+    },
+    maintainVisibleContentPosition: {
+      size: true,
+      data: true,
+      // A list at its top stays there when fonts arrive above its first row.
+      shouldRestorePosition: () => (listRef.current?.getState().scroll ?? 0) > 0,
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { useLayoutEffect, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+
+/** One gesture for the life of a recycled row: attaching a new one on every scroll step is slow. */
+export function useLongPress(holdMs: number, onHold: (x: number, y: number) => void) {
+  const [gesture] = useState(() => Gesture.LongPress().minDuration(holdMs).runOnJS(true));
+
+  useLayoutEffect(() => {
+    gesture.onStart(({ absoluteX, absoluteY }) => onHold(absoluteX, absoluteY));
+  });
+
+  return gesture;
+}
