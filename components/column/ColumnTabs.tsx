@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { arrowFocus } from '@/components/ui/arrowFocus';
+import { Label } from '@/components/ui/Label';
+import { layout } from '@/components/ui/layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
+import type { TabCounts } from '@/context/columns/buildRows';
+import { useSpokenOnIos } from '@/hooks/useSpokenOnIos';
+import { useCatalog, useColumn, useStores } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
+
+const TABS = [
+  { tab: 'rendered', name: 'Rendered' },
+  { tab: 'missing', name: 'Missing' },
+] as const;
+
+export const ColumnTabs = memo(function ColumnTabs({ column, ...counts }: TabCounts & { column: number }) {
+  const { columns } = useStores();
+  const { ink, line } = useTheme();
+  const current = useColumn(column, (state) => state.tab);
+  // Counts run up during a scan, and only where they end is worth hearing.
+  const isSettled = useCatalog((catalog) => catalog.phase !== 'scanning');
+  useSpokenOnIos(isSettled ? `${counts.rendered} rendered, ${counts.missing} missing` : undefined);
+
+  return (
+    <View
+      role="tablist"
+      aria-live={isSettled ? 'polite' : 'off'}
+      onKeyDown={arrowFocus('ArrowLeft', 'ArrowRight')}
+      style={[styles.tabs, { borderColor: line }]}
+    >
+      {TABS.map(({ tab, name }) => (
+        <Touchable
+          key={tab}
+          role="tab"
+          testID={`tab-${tab}`}
+          aria-selected={tab === current}
+          feedback="fade"
+          onPress={() => tab !== current && columns.setTab(column, tab)}
+          style={[layout.shrink, styles.tab]}
+        >
+          <Label
+            variant="label"
+            tone={tab === current ? 'ink' : 'muted'}
+            numberOfLines={1}
+            style={layout.figures}
+          >
+            {`${name} (${counts[tab]})`}
+          </Label>
+          {tab === current && <View style={[styles.underline, { backgroundColor: ink }]} />}
+        </Touchable>
+      ))}
+    </View>
+  );
+});
+
+const TAB_PADDING = 10;
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', paddingHorizontal: space.lg - TAB_PADDING, borderBottomWidth: 1 },
+  tab: { paddingHorizontal: TAB_PADDING },
+  underline: { position: 'absolute', left: TAB_PADDING, right: TAB_PADDING, bottom: 0, height: 2 },
+});

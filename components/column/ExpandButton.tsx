@@ -1,0 +1,47 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, useRef } from 'react';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { Chip } from '@/components/ui/Chip';
+import type { Family } from '@/context/catalog/family';
+import { isExpanded } from '@/context/columns/columnsStore';
+import { counted } from '@/context/wording';
+import { useLongPress } from '@/hooks/useLongPress';
+import { useColumn, useStores } from '@/hooks/useStores';
+
+interface Props {
+  family: Family;
+  column: number;
+  tabIndex: 0 | -1;
+}
+
+/** Shorter than the row's own long press, which it must win. */
+const HOLD_MS = 380;
+
+export const ExpandButton = memo(function ExpandButton({ family, column, tabIndex }: Props) {
+  const { columns } = useStores();
+  const expanded = useColumn(column, ({ expansion }) => isExpanded(expansion, family.name));
+  // A browser ends a long press with a click, which must not fold this family again.
+  const wasHeld = useRef(false);
+  const longPress = useLongPress(HOLD_MS, () => {
+    wasHeld.current = true;
+    columns.expandAll(column, true);
+  });
+
+  return (
+    <GestureDetector gesture={longPress} touchAction="manipulation">
+      <Chip
+        small
+        look="quiet"
+        label={`+${family.otherStyles.length}`}
+        icon={expanded ? ChevronDown : ChevronRight}
+        testID="expand"
+        aria-label={`${counted(family.otherStyles.length, 'other style')} of ${family.name}`}
+        aria-expanded={expanded}
+        tabIndex={tabIndex}
+        onPressIn={() => (wasHeld.current = false)}
+        onPress={() => !wasHeld.current && columns.expandFamily(column, family.name, !expanded)}
+      />
+    </GestureDetector>
+  );
+});
