@@ -1,0 +1,104 @@
+import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FontSample } from '@/components/sample/FontSample';
+import { MissingBadge } from '@/components/sample/MissingBadge';
+import { SampleCaption } from '@/components/sample/SampleCaption';
+import { SampleNote } from '@/components/sample/SampleNote';
+import { IconButton } from '@/components/ui/IconButton';
+import { Label } from '@/components/ui/Label';
+import { layout } from '@/components/ui/layout';
+import { space } from '@/constants/theme';
+import { matchedSize, WATERFALL_SIZES, type Candidate, type Match } from '@/context/compare/comparison';
+import { useMeasurements } from '@/hooks/useFontData';
+import { useStars } from '@/hooks/useStars';
+import { useSettings } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
+
+interface Props extends Candidate {
+  match: Match;
+  width: number;
+}
+
+const SIZE_LABEL_WIDTH = 32;
+export const UNMATCHED_NOTE = 'no Latin letters, so it keeps its point size';
+
+function Caption({ font, name, isUnmatched }: Candidate & { isUnmatched: boolean }) {
+  const { toggleStar } = useStars();
+  return (
+    <SampleCaption name={isUnmatched ? `${name} · ${UNMATCHED_NOTE}` : name}>
+      <MissingBadge font={font} name={name} />
+      <IconButton
+        icon={X}
+        label={`Remove ${name}`}
+        testID={`drop-${font.postScriptName}`}
+        onPress={() => toggleStar(font.postScriptName)}
+      />
+    </SampleCaption>
+  );
+}
+
+/** One line of the text or, given a line spacing, a paragraph. */
+export const TextBlock = memo(function TextBlock({
+  font,
+  name,
+  match,
+  width,
+  lineSpacing,
+}: Props & { lineSpacing?: number }) {
+  const { line } = useTheme();
+  const size = useSettings((settings) => settings.sizePt);
+  const measurements = useMeasurements(font, match !== 'size');
+  return (
+    <View role="listitem" style={[styles.textBlock, { borderColor: line }]}>
+      <Caption font={font} name={name} isUnmatched={match !== 'size' && !measurements} />
+      <FontSample
+        font={font}
+        size={matchedSize(size, match, measurements)}
+        width={width}
+        wrap={lineSpacing !== undefined}
+        lineSpacing={lineSpacing}
+        testID={`compare-font-${font.postScriptName}`}
+      />
+      <SampleNote font={font} />
+    </View>
+  );
+});
+
+export const WaterfallBlock = memo(function WaterfallBlock({ font, name, match, width }: Props) {
+  const { line } = useTheme();
+  const measurements = useMeasurements(font, match !== 'size');
+  return (
+    <View role="listitem" style={[styles.waterfall, { width, borderColor: line }]}>
+      <Caption font={font} name={name} isUnmatched={match !== 'size' && !measurements} />
+      {WATERFALL_SIZES.map((size) => (
+        <View key={size} style={[layout.row, styles.step]}>
+          <Label
+            variant="caption"
+            tone="muted"
+            allowFontScaling={false}
+            style={[layout.figures, styles.size]}
+          >
+            {size}
+          </Label>
+          <View style={layout.fill}>
+            <FontSample
+              font={font}
+              size={matchedSize(size, match, measurements)}
+              width={width - SIZE_LABEL_WIDTH}
+              testID={`waterfall-${font.postScriptName}`}
+            />
+          </View>
+        </View>
+      ))}
+      <SampleNote font={font} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  textBlock: { flexGrow: 1, paddingBottom: space.md, borderBottomWidth: 1 },
+  waterfall: { paddingBottom: space.lg, borderRightWidth: 1 },
+  step: { paddingVertical: space.xs },
+  size: { width: SIZE_LABEL_WIDTH, textAlign: 'right' },
+});
