@@ -4,6 +4,10 @@ const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
   'linebreak',
   'unicode-trie',
+  'fontkit',
+  'brotli',
+  'dfa',
+  'unicode-properties',
 ];
 const FONT_PACKAGES = ['dejavu-fonts-ttf', 'source-sans', 'font-awesome'];
 
