@@ -1,9 +1,8 @@
 import { launch, listCompletely, phoneDouble } from '../../support/phone/phoneServices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Blob, Buffer } from 'node:buffer';
-import { openBlob } from '@/modules/font-catalog/src/browser/blobFile';
+import { Buffer } from 'node:buffer';
 import { createNativeServices } from '@/modules/font-catalog/src/native/services';
-import { createCatalog } from '@/modules/font-catalog/src/scan/createCatalog';
+import { browserServicesFor } from '../../support/phone/browserBackEnd';
 import { builtCollection, builtFont, namedFaces, readFontFile } from '../../support/phone/fontFiles';
 import { npmFont, TEST_LIBRARY } from '../../support/testLibrary';
 
@@ -20,17 +19,6 @@ const lacking = (catalog, name, text) =>
   [...text].filter((character) => catalog.coverage(name, [character.codePointAt(0)]).length > 0).join('');
 
 const readsOf = (native) => (native.readTables ?? native.readFile).mock.calls;
-
-/** Fonts as a browser offers them: by name, with no path, axes or index, and each as its whole file. */
-function catalogOfBlobs(files) {
-  const faces = files.flatMap(namedFaces).map(({ postScriptName, family, style, file }) => ({
-    names: { postScriptName, family, style },
-    file: null,
-    source: 'system',
-    blob: new Blob([file.bytes]),
-  }));
-  return createCatalog({ listFaces: async () => faces, open: (face) => openBlob(face.blob) });
-}
 
 async function allThatIsKnown(fonts, readDetails) {
   const known = {};
@@ -53,16 +41,16 @@ it('runs without what Hermes lacks', () => {
 });
 
 it('gives the records, details and characters that a browser gives for the same files', async () => {
-  const browser = catalogOfBlobs(LIBRARY);
+  const browser = browserServicesFor(LIBRARY);
   const { fonts } = await listCompletely(browser.catalog);
-  await browser.dropSnapshot();
+  await browser.platform.dropSnapshot();
 
   const { report, platform } = await launch(phoneDouble(LIBRARY));
 
   expect(report.unreadable).toEqual([]);
   expect(report.fonts).toHaveLength(LIBRARY.flatMap(namedFaces).length);
   expect(await allThatIsKnown(report.fonts, platform.readDetails)).toEqual(
-    await allThatIsKnown(fonts, browser.readDetails),
+    await allThatIsKnown(fonts, browser.platform.readDetails),
   );
 });
 
