@@ -1,3 +1,4 @@
+import { writeCatalogSets } from './catalogSets';
 import { writeJoiningLetters } from './joiningLetters';
 import { writeLanguages } from './languages';
 import { writeUnicodeBlocks } from './unicodeBlocks';
@@ -5,3 +6,4 @@ import { writeUnicodeBlocks } from './unicodeBlocks';
 writeLanguages();
 writeUnicodeBlocks();
 writeJoiningLetters();
+writeCatalogSets();

@@ -1,4 +1,3 @@
-// Regenerates the catalog's character classes from the Unicode data built into Node.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { append, encodeSet, LAST_CODE_POINT } from '@/modules/font-catalog/src/characters/rangeSet';
@@ -11,6 +10,9 @@ const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}\p{Co}]/u;
 /** The dotted circle and the replacement character, which look like a failure to draw. */
 const ALARMING = /[\u25cc\ufffd]/u;
 const LETTER = /[\p{Lu}\p{Ll}\p{Lo}]/u;
+
+/** Aliases of other codes, and the codes for inherited, common and unknown characters. */
+const NOT_ONE_SCRIPT = /Miao|Qaa.|Zinh|Zyyy|Zzzz/;
 
 const graphemes = new Intl.Segmenter();
 
@@ -35,24 +37,26 @@ function* scriptPatterns(code = ''): Generator<[code: string, pattern: RegExp]> 
     return;
   }
   try {
-    // Codes from Qaaa are aliases, and those from Zinh name no one script.
-    if (!code.startsWith('Qa') && code < 'Zinh') yield [code, new RegExp(`\\p{Script=${code}}`, 'u')];
+    if (!NOT_ONE_SCRIPT.test(code)) yield [code, new RegExp(`\\p{Script=${code}}`, 'u')];
   } catch {
     // Not a script.
   }
 }
 
-const everyCharacter = Array.from({ length: LAST_CODE_POINT + 1 }, (_, code) => String.fromCodePoint(code));
-const standalone = everyCharacter.filter(isStandalone);
-const letters = standalone.filter((each) => LETTER.test(each) && each.normalize('NFKC') === each);
-const lettersByScript = [...scriptPatterns()]
-  .map(([code, pattern]) => [code, encode(letters.filter((letter) => pattern.test(letter)))])
-  .filter(([, set]) => set !== '');
+/** The font module's character classes, from the Unicode data built into Node. */
+export function writeCatalogSets(): void {
+  const everyCharacter = Array.from({ length: LAST_CODE_POINT + 1 }, (_, code) => String.fromCodePoint(code));
+  const standalone = everyCharacter.filter(isStandalone);
+  const letters = standalone.filter((each) => LETTER.test(each) && each.normalize('NFKC') === each);
+  const lettersByScript = [...scriptPatterns()]
+    .map(([code, pattern]) => [code, encode(letters.filter((letter) => pattern.test(letter)))])
+    .filter(([, set]) => set !== '');
 
-const sets = {
-  source: `Unicode Character Database ${process.versions.unicode}, under the Unicode License v3`,
-  invisible: encode(everyCharacter.filter((character) => INVISIBLE.test(character))),
-  standalone: encode(standalone),
-  letters: Object.fromEntries(lettersByScript),
-};
-writeFileSync(OUTPUT, `${JSON.stringify(sets, null, 2)}\n`);
+  const sets = {
+    source: `Unicode Character Database ${process.versions.unicode}, under the Unicode License v3`,
+    invisible: encode(everyCharacter.filter((character) => INVISIBLE.test(character))),
+    standalone: encode(standalone),
+    letters: Object.fromEntries(lettersByScript),
+  };
+  writeFileSync(OUTPUT, `${JSON.stringify(sets, null, 2)}\n`);
+}
