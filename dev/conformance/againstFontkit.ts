@@ -1,13 +1,14 @@
+import { createHash } from 'node:crypto';
 import path from 'node:path';
 import type { Font } from 'fontkit';
 import { contains, decodeSet } from '@/modules/font-catalog/src/characters/rangeSet';
 import { INVISIBLE } from '@/modules/font-catalog/src/characters/unicode';
 import { describeFace } from '@/modules/font-catalog/src/reader/describeFace';
 import type { CharacterMap } from '@/modules/font-catalog/src/sfnt/cmap/characterMap';
-import type { TableSource } from '@/modules/font-catalog/src/sfnt/tableSource';
-import { codePointLabel, openBothWays, readCharacterMap } from './fontFiles';
+import { codePointLabel, openFaces, readCharacterMap, type FaceUnderTest } from './fontFiles';
 
 const PICTURE_TABLES = ['COLR', 'SVG ', 'sbix', 'CBDT', 'EBDT'];
+const GLYPHS_A_BATCH = 8000;
 const DIFFERENCES_SHOWN = 40;
 
 interface Tally {
@@ -29,13 +30,30 @@ function candidates(map: CharacterMap, theirs: Font): Set<number> {
   return all;
 }
 
-function outlineTest(theirs: Font): (glyph: number) => boolean {
-  const verdicts: boolean[] = [];
+/** fontkit keeps every path that it decodes, so the font is opened afresh for each batch of glyphs. */
+function findOutlines({ openInFontkit }: FaceUnderTest): boolean[] {
   const isStroke = ({ command }: { command: string }) => command !== 'moveTo' && command !== 'closePath';
-  return (glyph) => (verdicts[glyph] ??= theirs.getGlyph(glyph)?.path.commands.some(isStroke) ?? false);
+  let font = openInFontkit();
+  return Array.from({ length: font.numGlyphs }, (_, glyph) => {
+    if (glyph % GLYPHS_A_BATCH === GLYPHS_A_BATCH - 1) font = openInFontkit();
+    return font.getGlyph(glyph)?.path.commands.some(isStroke) ?? false;
+  });
 }
 
-async function compareFace(name: string, tables: TableSource, theirs: Font, tally: Tally): Promise<void> {
+const outlinesByDigest = new Map<string, boolean[]>();
+
+/** Which glyphs have an outline in fontkit. The faces of a collection share theirs. */
+async function outlinesOf(face: FaceUnderTest): Promise<boolean[]> {
+  const tables = await face.tables.read(['glyf', 'loca', 'CFF ', 'CFF2'].map((tag) => ({ tag })));
+  const digest = tables.reduce((hash, table) => hash.update(table ?? ''), createHash('sha1')).digest('hex');
+  const outlines = outlinesByDigest.get(digest) ?? findOutlines(face);
+  outlinesByDigest.set(digest, outlines);
+  return outlines;
+}
+
+async function compareFace(name: string, face: FaceUnderTest, tally: Tally): Promise<void> {
+  const { tables } = face;
+  const theirs = face.openInFontkit();
   const differs = (difference: string) => void tally.unexplained.push(`${name}: ${difference}`);
   const explains = (reason: string) => tally.explained.set(reason, (tally.explained.get(reason) ?? 0) + 1);
   const { fonts, problem } = await describeFace(tables, [{ file: null, source: 'system' }], () => undefined);
@@ -47,7 +65,7 @@ async function compareFace(name: string, tables: TableSource, theirs: Font, tall
 
   const map = await readCharacterMap(tables);
   const covered = decodeSet(ours.characters);
-  const hasOutline = outlineTest(theirs);
+  const hasOutline = await outlinesOf(face);
   const hasPictures = PICTURE_TABLES.some((tag) => tables.has(tag));
   tally.faces++;
   for (const codePoint of candidates(map, theirs)) {
@@ -57,7 +75,9 @@ async function compareFace(name: string, tables: TableSource, theirs: Font, tall
     tally.codePoints++;
     if (glyph !== theirGlyph) {
       differs(`${codePointLabel(codePoint)} is glyph ${glyph}, and ${theirGlyph} in fontkit`);
-    } else if (isCovered === (glyph !== 0 && (contains(INVISIBLE, codePoint) || hasOutline(glyph)))) {
+    } else if (
+      isCovered === (glyph !== 0 && (contains(INVISIBLE, codePoint) || hasOutline[glyph] === true))
+    ) {
       if (glyph !== 0 && !isCovered) tally.blank++;
     } else if (isCovered && map.variationSelectors.includes(codePoint)) {
       explains('variation selectors listed only in a format 14 subtable');
@@ -74,8 +94,8 @@ export async function compareWithFontkit(files: readonly string[]): Promise<bool
   const tally: Tally = { faces: 0, codePoints: 0, blank: 0, explained: new Map(), unexplained: [] };
   for (const file of files) {
     try {
-      for (const { tables, theirs } of await openBothWays(file)) {
-        await compareFace(path.basename(file), tables, theirs, tally);
+      for (const face of await openFaces(file)) {
+        await compareFace(path.basename(file), face, tally);
       }
     } catch (error) {
       tally.unexplained.push(`${path.basename(file)}: ${error}`);

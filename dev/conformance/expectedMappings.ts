@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { explainMalformed } from '@/modules/font-catalog/src/sfnt/malformedFont';
-import { codePointLabel, openBothWays, readCharacterMap } from './fontFiles';
+import { codePointLabel, openFaces, readCharacterMap } from './fontFiles';
 
 export interface Case {
   id: string;
@@ -25,7 +25,7 @@ export function annotatedCases(file: string): Case[] {
   return tests.map(({ id, font, codePoints, glyphIds }) => ({
     id,
     async check() {
-      const [{ tables }] = await openBothWays(path.join(path.dirname(file), font));
+      const [{ tables }] = await openFaces(path.join(path.dirname(file), font));
       const map = await readCharacterMap(tables).catch(explainMalformed);
       if (typeof map === 'string') return LEGACY_TEST.test(id) ? [] : [map];
       return codePoints.filter((code, index) => map.glyphOf(code) !== glyphIds[index]).map(codePointLabel);
@@ -41,11 +41,11 @@ export function renderingCases(file: string): Case[] {
   return [...readFileSync(file, 'utf8').matchAll(RENDERING_CASE)].map(([, id, text, font, expected]) => ({
     id,
     async check() {
-      const [{ tables, theirs }] = await openBothWays(path.join(path.dirname(file), font));
+      const [{ tables, openInFontkit }] = await openFaces(path.join(path.dirname(file), font));
       const map = await readCharacterMap(tables);
       const [base, selector] = Array.from(text, (character) => character.codePointAt(0) ?? 0);
       const glyph = map.glyphOf(base);
-      const isBaseGlyph = [`gid${glyph}`, theirs.getGlyph(glyph)?.name].includes(expected);
+      const isBaseGlyph = [`gid${glyph}`, openInFontkit().getGlyph(glyph)?.name].includes(expected);
       // The reader never picks a variant's glyph. It only has to know that the font takes the selector.
       const isVariant = glyph !== 0 && map.variationSelectors.includes(selector);
       return isBaseGlyph || isVariant ? [] : [`glyph ${glyph} is not ${expected}`];

@@ -4,13 +4,25 @@ import { parseCharacterMap } from '@/modules/font-catalog/src/sfnt/cmap/characte
 import { facesOfFile, fileInMemory } from '@/modules/font-catalog/src/sfnt/fontFile';
 import type { TableSource } from '@/modules/font-catalog/src/sfnt/tableSource';
 
-/** Each face of a file, as our reader and as fontkit open it. */
-export async function openBothWays(file: string): Promise<{ tables: TableSource; theirs: Font }[]> {
-  const bytes = readFileSync(file);
+export interface FaceUnderTest {
+  tables: TableSource;
+  openInFontkit(): Font;
+}
+
+function fontkitFace(bytes: Buffer, index: number): Font {
   const opened = create(bytes);
-  const fonts = 'fonts' in opened ? opened.fonts : [opened];
+  return 'fonts' in opened ? opened.fonts[index] : opened;
+}
+
+export async function openFaces(file: string): Promise<FaceUnderTest[]> {
+  const bytes = readFileSync(file);
   const faces = await facesOfFile(fileInMemory(bytes));
-  return Promise.all(faces.map(async (open, index) => ({ tables: await open(), theirs: fonts[index] })));
+  return Promise.all(
+    faces.map(async (open, index) => ({
+      tables: await open(),
+      openInFontkit: () => fontkitFace(bytes, index),
+    })),
+  );
 }
 
 export async function readCharacterMap(tables: TableSource) {

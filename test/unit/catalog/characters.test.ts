@@ -53,9 +53,24 @@ describe('scripts and own samples', () => {
 
   test.each([
     ['a Latin font with stray Greek signs', { characters: `!0123${LATIN}πΩΔ` }, ['Latn'], 'AaBb'],
-    ['an Armenian font with Latin too', { characters: LATIN + run(0x531, 38) + run(0x561, 38) }, ['Armn', 'Latn'], 'ԱաԲբ'],
-    ['a Thai font with more Latin than Thai', { characters: LATIN + run(0xe01, 46) }, ['Latn', 'Thai'], 'กขฃค'],
-    ['a Hebrew font, whose marks come first', { characters: run(0x591, 40) + run(0x5d0, 27) }, ['Hebr'], 'אבגד'],
+    [
+      'an Armenian font with Latin too',
+      { characters: LATIN + run(0x531, 38) + run(0x561, 38) },
+      ['Armn', 'Latn'],
+      'ԱաԲբ',
+    ],
+    [
+      'a Thai font with more Latin than Thai',
+      { characters: LATIN + run(0xe01, 46) },
+      ['Latn', 'Thai'],
+      'กขฃค',
+    ],
+    [
+      'a Hebrew font, whose marks come first',
+      { characters: run(0x591, 40) + run(0x5d0, 27) },
+      ['Hebr'],
+      'אבגד',
+    ],
     ['a logo font', { characters: 'ACME' }, ['Latn'], 'ACEM'],
     ['an emoji font', { characters: `#0123${run(0x1f300, 0x3c1)}` }, [], '😀😂'],
     ['an icon font with blank letters', { characters: run(0xe000, 24), blank: LATIN }, [], '\ue000\ue001'],
@@ -88,6 +103,9 @@ describe('scripts and own samples', () => {
   });
 
   test('a font that draws nothing has no sample', async () => {
-    expect(await read({ characters: '', blank: ` ${LATIN}` })).toMatchObject({ ownSample: '', languages: [] });
+    expect(await read({ characters: '', blank: ` ${LATIN}` })).toMatchObject({
+      ownSample: '',
+      languages: [],
+    });
   });
 });

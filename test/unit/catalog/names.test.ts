@@ -6,13 +6,23 @@ import { describeBytes, neverPause } from '../../support/memoryCatalog';
 import { npmFont } from '../../support/testLibrary';
 
 const read = async (options, listing) => (await describeBytes(buildFont(options), listing)).fonts;
-const listedAs = (postScriptName, style = 'Regular', family = 'Test') => ({ names: { postScriptName, family, style } });
+const listedAs = (postScriptName, style = 'Regular', family = 'Test') => ({
+  names: { postScriptName, family, style },
+});
 
 describe('a static font', () => {
   test('takes its typographic names, in English, and keeps the translations', async () => {
-    const names = { 16: { 0x404: '測試', 0x409: 'Test', 0x804: '测试' }, 17: { 0x407: 'Schmal', 0x809: 'Narrow\0 ' } };
+    const names = {
+      16: { 0x404: '測試', 0x409: 'Test', 0x804: '测试' },
+      17: { 0x407: 'Schmal', 0x809: 'Narrow\0 ' },
+    };
     expect(await read({ family: 'Test Narrow', names })).toMatchObject([
-      { postScriptName: 'TestNarrow-Regular', family: 'Test', style: 'Narrow', localizedFamilies: ['測試', '测试'] },
+      {
+        postScriptName: 'TestNarrow-Regular',
+        family: 'Test',
+        style: 'Narrow',
+        localizedFamilies: ['測試', '测试'],
+      },
     ]);
   });
 
@@ -67,7 +77,13 @@ describe('a variable font', () => {
     ["the platform's axes", { ...listedAs('TestVF', 'Medium'), axes: { wght: 500 } }, 'Medium', 500],
   ])('finds an instance by %s', async (_, listing, style, weight) => {
     expect(await read(VARIABLE, listing)).toMatchObject([
-      { postScriptName: listing.names.postScriptName, style, weight, italic: weight === 900, axes: { wght: weight, opsz: 14 } },
+      {
+        postScriptName: listing.names.postScriptName,
+        style,
+        weight,
+        italic: weight === 900,
+        axes: { wght: weight, opsz: 14 },
+      },
     ]);
   });
 });
@@ -75,22 +91,27 @@ describe('a variable font', () => {
 describe('a collection', () => {
   const collection = buildCollection([{ family: 'First' }, { family: 'Second', characters: 'Ж' }]);
 
-  test.each([[{ collectionIndex: 1 }], [listedAs('Second-Regular')], [listedAs('Second_700wght', 'Bold', 'Second')]])(
-    'gives the face listed as %j',
-    async (listing) => {
-      const { fonts } = await describeBytes(collection, listing);
-      expect(fonts).toMatchObject([{ family: 'Second', collectionIndex: 1, ownSample: 'Ж' }]);
-    },
-  );
+  test.each([
+    [{ collectionIndex: 1 }],
+    [listedAs('Second-Regular')],
+    [listedAs('Second_700wght', 'Bold', 'Second')],
+  ])('gives the face listed as %j', async (listing) => {
+    const { fonts } = await describeBytes(collection, listing);
+    expect(fonts).toMatchObject([{ family: 'Second', collectionIndex: 1, ownSample: 'Ж' }]);
+  });
 
   test('gives a sound face although another is damaged', async () => {
     const firstDirectory = 20;
     const damaged = collection.slice().fill(0xff, firstDirectory, firstDirectory + 4);
-    expect((await describeBytes(damaged, listedAs('Second-Regular'))).fonts).toMatchObject([{ family: 'Second' }]);
+    expect((await describeBytes(damaged, listedAs('Second-Regular'))).fonts).toMatchObject([
+      { family: 'Second' },
+    ]);
   });
 
   test('never passes one face off as another', async () => {
-    expect((await describeBytes(collection, listedAs('Third'))).problem).toBe('Its file holds no font of that name.');
+    expect((await describeBytes(collection, listedAs('Third'))).problem).toBe(
+      'Its file holds no font of that name.',
+    );
   });
 });
 

@@ -1,5 +1,13 @@
 import fc from 'fast-check';
-import { contains, decodeSet, encodeSet, insert, intersect, membersOf, sizeOf } from '@/modules/font-catalog/src/characters/rangeSet';
+import {
+  contains,
+  decodeSet,
+  encodeSet,
+  insert,
+  intersect,
+  membersOf,
+  sizeOf,
+} from '@/modules/font-catalog/src/characters/rangeSet';
 
 const codePoints = fc.array(fc.oneof(fc.nat(40), fc.nat(0x10ffff)), { size: 'medium' });
 const sortedUnique = (values) => [...new Set(values)].sort((a, b) => a - b);

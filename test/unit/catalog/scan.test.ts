@@ -18,7 +18,9 @@ function fileFace(path, options, modifiedAt = 1) {
 }
 
 const namesOf = (fonts) => fonts.map(({ postScriptName }) => postScriptName);
-const opened = (device) => [...new Set(device.open.mock.calls.map(([face]) => face.names?.family ?? face.file.path))];
+const opened = (device) => [
+  ...new Set(device.open.mock.calls.map(([face]) => face.names?.family ?? face.file.path)),
+];
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -26,12 +28,16 @@ afterEach(() => jest.useRealTimers());
 describe('a first scan', () => {
   test('reports the top of the list first, in whole families, then measures', async () => {
     const families = Array.from({ length: 40 }, (_, index) => `${index % 2 ? 'font' : 'Font'}${index}`);
-    const faces = ['Regular', 'Bold'].flatMap((style) => families.map((family) => namedFace(family, { style })));
+    const faces = ['Regular', 'Bold'].flatMap((style) =>
+      families.map((family) => namedFace(family, { style })),
+    );
     const { reports, listed } = await createDevice(faces.reverse()).launch().listToEnd();
 
     const first = reports.find(({ fonts }) => fonts.length > 0);
     expect(first).toMatchObject({ phase: 'scanning', total: 80 });
-    expect(first.fonts.map(({ family }) => family)).toEqual(families.slice(0, 16).flatMap((name) => [name, name]));
+    expect(first.fonts.map(({ family }) => family)).toEqual(
+      families.slice(0, 16).flatMap((name) => [name, name]),
+    );
     expect(listed[0]).toBe(first.fonts[0]);
     expect([...new Set(reports.map(({ phase }) => phase))]).toEqual(['scanning', 'measuring', 'complete']);
     expect(reports.at(-1).changes).toEqual({ added: 80, removed: 0, updated: 0 });
@@ -43,7 +49,10 @@ describe('a first scan', () => {
     expect((await listToEnd()).fonts.map(({ characterSet }) => characterSet)).toEqual([0, 0, 1]);
     expect(catalog.coverage('C-Regular', codePointsOf('za€b'))).toEqual(codePointsOf('zb'));
     expect(catalog.coverage('Unknown', EURO)).toEqual(EURO);
-    expect((await catalog.readDetails('C-Regular')).characterRanges).toEqual([[0x61, 0x61], [0x20ac, 0x20ac]]);
+    expect((await catalog.readDetails('C-Regular')).characterRanges).toEqual([
+      [0x61, 0x61],
+      [0x20ac, 0x20ac],
+    ]);
     await expect(catalog.readDetails('Unknown')).rejects.toMatchObject({ code: 'unknown-font' });
   });
 
@@ -110,7 +119,9 @@ describe('listing again', () => {
   });
 
   test('reads only new and changed files, and says what changed', async () => {
-    const device = createDevice(['Kept', 'Changed', 'Gone'].map((family) => fileFace(`/${family}`, { family })));
+    const device = createDevice(
+      ['Kept', 'Changed', 'Gone'].map((family) => fileFace(`/${family}`, { family })),
+    );
     await device.launch().listToEnd();
     const changed = fileFace('/Changed', { family: 'Changed', characters: '€' }, 2);
     device.faces = [device.faces[0], changed, fileFace('/New', { family: 'New' })];

@@ -68,7 +68,8 @@ test.each([
 test('a write that fails leaves nothing behind, and the list unharmed', async () => {
   const device = createDevice(FACES);
   const { setItem } = device.values;
-  device.values.setItem = (key, value) => (key === KEY ? Promise.reject(new Error('full')) : setItem(key, value));
+  device.values.setItem = (key, value) =>
+    key === KEY ? Promise.reject(new Error('full')) : setItem(key, value);
   expect((await device.launch().listToEnd()).phase).toBe('complete');
   expect(device.stored.size).toBe(0);
 });
@@ -83,8 +84,11 @@ test("once abandoned for the user's data, it stays out of storage", async () => 
 });
 
 test("a library with large, distinct character sets is split far below Android's limit for a value", async () => {
-  const scattered = (start) => String.fromCodePoint(...Array.from({ length: 1500 }, (_, index) => start + index * 33));
-  const builds = Array.from({ length: 50 }, (_, index) => buildFont({ family: `F${index}`, characters: scattered(0x20000 + index) }));
+  const scattered = (start) =>
+    String.fromCodePoint(...Array.from({ length: 1500 }, (_, index) => start + index * 33));
+  const builds = Array.from({ length: 50 }, (_, index) =>
+    buildFont({ family: `F${index}`, characters: scattered(0x20000 + index) }),
+  );
   const device = createDevice(builds.map(toFace));
   await device.launch().listToEnd();
   expect(device.stored.size).toBeGreaterThan(2);
