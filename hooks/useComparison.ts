@@ -13,7 +13,7 @@ export function useComparison() {
   const fonts = useStarredFonts();
   const [view, setView] = useState<CompareView>('stack');
   const [match, setMatch] = useState<Match>('size');
-  const [lineSpacing, setLineSpacing] = useState(1.4);
+  const [paragraph, setParagraph] = useState({ size: 18, lineSpacing: 1.4 });
   const [blindOrder, setBlindOrder] = useState<string[] | null>(null);
   const [overlaid, setOverlaid] = useState<string[]>([]);
   const candidates = useMemo(() => toCandidates(fonts, blindOrder), [fonts, blindOrder]);
@@ -26,8 +26,8 @@ export function useComparison() {
     setView,
     match,
     setMatch,
-    lineSpacing,
-    setLineSpacing,
+    paragraph,
+    setParagraph,
     hidesNames: blindOrder !== null,
     toggleNames: () => setBlindOrder(blindOrder ? null : shuffledNames(fonts)),
   };

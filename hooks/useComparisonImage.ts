@@ -13,7 +13,7 @@ import { useToastedAction } from './useToastedAction';
 const OVERLAY_SIZE = 120;
 
 /** Copies or shares the current view as one labelled PNG. */
-export function useComparisonImage({ candidates, pair, view, match, lineSpacing }: Comparison) {
+export function useComparisonImage({ candidates, pair, view, match, paragraph }: Comparison) {
   const { platform, settings, coverage, faces, details } = useStores();
   const { perform } = useToastedAction();
   const width = useContentWidth();
@@ -40,7 +40,8 @@ export function useComparisonImage({ candidates, pair, view, match, lineSpacing 
       return renderImage(drawOverlay(layers, platform.measure), platform);
     }
 
-    const sizes = view === 'sizes' ? WATERFALL_SIZES : [settings.getState().sizePt];
+    const size = view === 'paragraph' ? paragraph.size : settings.getState().sizePt;
+    const sizes = view === 'sizes' ? WATERFALL_SIZES : [size];
     const color = copiedColor(settings.getState());
     const specimens = await Promise.all(candidates.map((candidate) => specimenOf(candidate, sizes, color)));
     const across = view === 'stack' ? 1 : blocksAcross(width, candidates.length);

@@ -7,13 +7,13 @@ import { useCoverage, useStores } from './useStores';
 export function useSampleLayout(font: Font, { fontFamily }: Face, frame: SampleFrame) {
   const { platform } = useStores();
   const text = useCoverage((coverage) => coverage.text);
-  const { size, width, wrap, maxLines, lineSpacing } = frame;
+  const { size, width, wrap, maxLines, lineHeight } = frame;
 
   return useMemo(
     () =>
-      layOutInFrame(font, text, { size, width, wrap, maxLines, lineSpacing }, (line) =>
+      layOutInFrame(font, text, { size, width, wrap, maxLines, lineHeight }, (line) =>
         platform.measure(fontFamily, line),
       ),
-    [font, text, size, width, wrap, maxLines, lineSpacing, platform, fontFamily],
+    [font, text, size, width, wrap, maxLines, lineHeight, platform, fontFamily],
   );
 }

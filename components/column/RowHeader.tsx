@@ -24,7 +24,7 @@ export function RowHeader({
 }: Props) {
   return (
     <SampleCaption
-      name={family?.name ?? (isStyle ? font.style : font.displayName)}
+      name={family?.name ?? (isStyle ? font.styleLabel : font.displayName)}
       onOpenActions={onOpenActions}
       beside={
         family &&

@@ -1,20 +1,25 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { layout } from '@/components/ui/layout';
-import { blocksAcross, type Candidate, type Match } from '@/context/compare/comparison';
+import {
+  blocksAcross,
+  type Candidate,
+  type Match,
+  type ParagraphSetting,
+} from '@/context/compare/comparison';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { TextBlock } from './CandidateBlock';
 
 interface Props {
   candidates: readonly Candidate[];
   match: Match;
-  lineSpacing?: number;
+  paragraph?: ParagraphSetting;
 }
 
-/** Stack, or given a line spacing, Paragraph. */
-export function BlocksView({ candidates, match, lineSpacing }: Props) {
+/** Stack, or given its setting, Paragraph. */
+export function BlocksView({ candidates, match, paragraph }: Props) {
   const available = useContentWidth();
-  const across = lineSpacing === undefined ? 1 : blocksAcross(available, candidates.length);
-  const setting = { match, lineSpacing, width: available / across };
+  const across = paragraph ? blocksAcross(available, candidates.length) : 1;
+  const setting = { match, paragraph, width: available / across };
 
   return (
     <LegendList

@@ -9,7 +9,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Label } from '@/components/ui/Label';
 import { layout } from '@/components/ui/layout';
 import { space } from '@/constants/theme';
-import { matchedSize, WATERFALL_SIZES, type Candidate, type Match } from '@/context/compare/comparison';
+import {
+  matchedSize,
+  WATERFALL_SIZES,
+  type Candidate,
+  type Match,
+  type ParagraphSetting,
+} from '@/context/compare/comparison';
 import { useMeasurements } from '@/hooks/useFontData';
 import { useStars } from '@/hooks/useStars';
 import { useSettings } from '@/hooks/useStores';
@@ -21,12 +27,12 @@ interface Props extends Candidate {
 }
 
 const SIZE_LABEL_WIDTH = 32;
-export const UNMATCHED_NOTE = 'no Latin letters, so it keeps its point size';
+export const UNMATCHED_NOTE = 'No Latin letters, so it keeps its point size';
 
-function Caption({ font, name, isUnmatched }: Candidate & { isUnmatched: boolean }) {
+function Caption({ font, name }: Candidate) {
   const { toggleStar } = useStars();
   return (
-    <SampleCaption name={isUnmatched ? `${name} · ${UNMATCHED_NOTE}` : name}>
+    <SampleCaption name={name}>
       <MissingBadge font={font} name={name} />
       <IconButton
         icon={X}
@@ -38,29 +44,29 @@ function Caption({ font, name, isUnmatched }: Candidate & { isUnmatched: boolean
   );
 }
 
-/** One line of the text or, given a line spacing, a paragraph. */
+/** One line of the text or, given its setting, a paragraph. */
 export const TextBlock = memo(function TextBlock({
   font,
   name,
   match,
   width,
-  lineSpacing,
-}: Props & { lineSpacing?: number }) {
+  paragraph,
+}: Props & { paragraph?: ParagraphSetting }) {
   const { line } = useTheme();
-  const size = useSettings((settings) => settings.sizePt);
+  const size = useSettings((settings) => paragraph?.size ?? settings.sizePt);
   const measurements = useMeasurements(font, match !== 'size');
   return (
     <View role="listitem" style={[styles.textBlock, { borderColor: line }]}>
-      <Caption font={font} name={name} isUnmatched={match !== 'size' && !measurements} />
+      <Caption font={font} name={name} />
       <FontSample
         font={font}
         size={matchedSize(size, match, measurements)}
         width={width}
-        wrap={lineSpacing !== undefined}
-        lineSpacing={lineSpacing}
+        wrap={paragraph !== undefined}
+        lineHeight={paragraph && paragraph.lineSpacing * size}
         testID={`compare-font-${font.postScriptName}`}
       />
-      <SampleNote font={font} />
+      <SampleNote font={font} remark={match !== 'size' && !measurements && UNMATCHED_NOTE} />
     </View>
   );
 });
@@ -70,9 +76,9 @@ export const WaterfallBlock = memo(function WaterfallBlock({ font, name, match, 
   const measurements = useMeasurements(font, match !== 'size');
   return (
     <View role="listitem" style={[styles.waterfall, { width, borderColor: line }]}>
-      <Caption font={font} name={name} isUnmatched={match !== 'size' && !measurements} />
+      <Caption font={font} name={name} />
       {WATERFALL_SIZES.map((size) => (
-        <View key={size} style={[layout.row, styles.step]}>
+        <View key={size} style={styles.step}>
           <Label
             variant="caption"
             tone="muted"
@@ -91,7 +97,7 @@ export const WaterfallBlock = memo(function WaterfallBlock({ font, name, match, 
           </View>
         </View>
       ))}
-      <SampleNote font={font} />
+      <SampleNote font={font} remark={match !== 'size' && !measurements && UNMATCHED_NOTE} />
     </View>
   );
 });
@@ -99,6 +105,6 @@ export const WaterfallBlock = memo(function WaterfallBlock({ font, name, match, 
 const styles = StyleSheet.create({
   textBlock: { flexGrow: 1, paddingBottom: space.md, borderBottomWidth: 1 },
   waterfall: { paddingBottom: space.lg, borderRightWidth: 1 },
-  step: { paddingVertical: space.xs },
+  step: { flexDirection: 'row', alignItems: 'baseline', paddingVertical: space.xs },
   size: { width: SIZE_LABEL_WIDTH, textAlign: 'right' },
 });

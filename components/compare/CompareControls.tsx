@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SampleField } from '@/components/sample/SampleField';
 import { SampleSurface } from '@/components/sample/SampleSurface';
-import { SizeControl } from '@/components/sample/SizeControl';
+import { SampleSizeControl, SizeControl } from '@/components/sample/SizeControl';
 import { IconToggle } from '@/components/ui/IconButton';
 import { Label } from '@/components/ui/Label';
 import { LabelledSlider } from '@/components/ui/LabelledSlider';
@@ -55,27 +55,34 @@ function Adjustments({
   view,
   match,
   setMatch,
-  lineSpacing,
-  setLineSpacing,
+  paragraph,
+  setParagraph,
   hidesNames,
   toggleNames,
 }: Comparison) {
   const paddingBottom = useSafeAreaInsets().bottom + space.sm;
   return (
     <View style={[styles.adjustments, { paddingBottom }]}>
-      {(view === 'stack' || view === 'paragraph') && <SizeControl style={[styles.slider, styles.size]} />}
+      {view === 'stack' && <SampleSizeControl style={[styles.slider, styles.size]} />}
       {view === 'paragraph' && (
-        <LabelledSlider
-          label="Line height"
-          testID="line-height"
-          value={lineSpacing}
-          valueText={lineSpacing.toFixed(2)}
-          min={0.9}
-          max={2.2}
-          step={0.05}
-          onChange={setLineSpacing}
-          style={[styles.slider, styles.lineHeight]}
-        />
+        <>
+          <SizeControl
+            size={paragraph.size}
+            onChange={(size) => setParagraph({ ...paragraph, size })}
+            style={[styles.slider, styles.size]}
+          />
+          <LabelledSlider
+            label="Line height"
+            testID="line-height"
+            value={paragraph.lineSpacing}
+            valueText={paragraph.lineSpacing.toFixed(2)}
+            min={0.9}
+            max={2.2}
+            step={0.05}
+            onChange={(lineSpacing) => setParagraph({ ...paragraph, lineSpacing })}
+            style={[styles.slider, styles.lineHeight]}
+          />
+        </>
       )}
       <View style={[layout.row, styles.match]}>
         <Label variant="label">Match</Label>

@@ -71,12 +71,12 @@ export default function CompareScreen() {
 }
 
 function ChosenView({ comparison }: { comparison: Comparison }) {
-  const { view, candidates, pair, match, lineSpacing, setOverlaid } = comparison;
+  const { view, candidates, pair, match, paragraph, setOverlaid } = comparison;
   switch (view) {
     case 'stack':
       return <BlocksView key={view} candidates={candidates} match={match} />;
     case 'paragraph':
-      return <BlocksView key={view} candidates={candidates} match={match} lineSpacing={lineSpacing} />;
+      return <BlocksView key={view} candidates={candidates} match={match} paragraph={paragraph} />;
     case 'sizes':
       return <SizesView candidates={candidates} match={match} />;
     case 'overlay':

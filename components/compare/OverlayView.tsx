@@ -57,7 +57,7 @@ export function OverlayView({ pair: [upper, lower], candidates, match, onChoose 
           {layers
             .filter(({ measurements }) => match !== 'size' && !measurements)
             .map(({ name }) => (
-              <MenuNote key={name}>{`${name} has ${UNMATCHED_NOTE}.`}</MenuNote>
+              <MenuNote key={name}>{`${name} · ${UNMATCHED_NOTE}`}</MenuNote>
             ))}
           <OverlayTable layers={layers} />
         </>

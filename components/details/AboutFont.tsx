@@ -37,7 +37,7 @@ export function AboutFont({ font, details, width }: { font: Font; details: FontD
             ['Style', font.style],
             ['PostScript name', font.postScriptName],
             ['Kinds', font.kinds.map((kind) => KIND_LABELS[kind]).join(', ')],
-            ['Version', details.version],
+            ['Version', details.version?.replace(/^version /i, '') ?? null],
             ['Designer', details.designer],
             ['Foundry', details.manufacturer],
           ]}
@@ -45,10 +45,10 @@ export function AboutFont({ font, details, width }: { font: Font; details: FontD
       </Section>
       <Section title={`Styles (${familyStyles.length})`}>
         <View style={styles.chips}>
-          {familyStyles.map(({ postScriptName, style }) => (
+          {familyStyles.map(({ postScriptName, styleLabel }) => (
             <Chip
               key={postScriptName}
-              label={style}
+              label={styleLabel}
               look={postScriptName === font.postScriptName ? 'accent' : 'outline'}
               aria-pressed={postScriptName === font.postScriptName}
               onPress={() => router.setParams({ name: postScriptName })}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WrappedSample } from '@/components/sample/FaceSample';
 import { FontSample } from '@/components/sample/FontSample';
@@ -8,8 +8,10 @@ import { LabelledSlider } from '@/components/ui/LabelledSlider';
 import { Divider } from '@/components/ui/MenuItem';
 import { space } from '@/constants/theme';
 import type { Font } from '@/context/catalog/font';
-import { useVariedFace } from '@/hooks/useVariedFace';
+import { useLatestResult } from '@/hooks/useLatestResult';
+import { useStores } from '@/hooks/useStores';
 import type { AxisValues, VariationAxis } from '@/modules/font-catalog/types';
+import { DrawnSample } from './DrawnSample';
 
 const SIZE = 36;
 const MAX_LINES = 4;
@@ -26,9 +28,17 @@ export function LiveSample({
   axes: readonly VariationAxis[];
   width: number;
 }) {
+  const { platform } = useStores();
+  const { postScriptName } = font;
   const [moved, setMoved] = useState<AxisValues | null>(null);
   const values = moved ?? Object.fromEntries(axes.map(({ tag, value }) => [tag, value]));
-  const face = useVariedFace(font.postScriptName, moved);
+  const face = useLatestResult(
+    useCallback(
+      async () => moved && platform.loadFace(postScriptName, moved),
+      [platform, postScriptName, moved],
+    ),
+  );
+  const VariedSample = face?.imageOnly ? DrawnSample : WrappedSample;
   const frame = { size: SIZE, width, wrap: true, maxLines: MAX_LINES };
   const movable = axes.filter(({ min, max }) => min < max);
 
@@ -51,7 +61,7 @@ export function LiveSample({
       {movable.length > 0 && <Divider />}
       <SampleSurface style={styles.sample}>
         {face ? (
-          <WrappedSample font={font} face={face} frame={frame} testID="live-sample" />
+          <VariedSample font={font} face={face} frame={frame} testID="live-sample" />
         ) : (
           <FontSample font={font} {...frame} testID="live-sample" />
         )}

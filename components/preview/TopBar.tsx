@@ -2,7 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SampleField } from '@/components/sample/SampleField';
-import { SizeControl } from '@/components/sample/SizeControl';
+import { SampleSizeControl } from '@/components/sample/SizeControl';
 import { Wordmark } from '@/components/ui/Bearings';
 import { IconToggle } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
@@ -53,7 +53,7 @@ function Controls({ inline }: { inline?: boolean }) {
   return (
     <View style={[styles.controls, inline ? styles.inlineControls : styles.wrappingControls]}>
       <View style={[layout.row, inline ? styles.inlineSize : styles.wrappingSize]}>
-        <SizeControl style={layout.fill} />
+        <SampleSizeControl style={layout.fill} />
         <WrapToggle />
       </View>
       <View style={[styles.choices, !inline && styles.wrappingChoices]}>

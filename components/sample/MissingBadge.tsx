@@ -33,6 +33,7 @@ export function MissingBadge({ font, name = font.displayName, tabIndex }: Props)
         openSheet({
           title: `${name} lacks ${counted(count, 'character')}`,
           content: <MissingList font={font} />,
+          alwaysPopover: true,
         })
       }
     />

@@ -11,16 +11,21 @@ interface Props {
   font: Font;
   /** Of the family that the font stands for. */
   otherStyles?: readonly Font[];
+  remark?: string | false;
 }
 
 /** Says under a sample when it is not the user's text, and when other styles would do better. */
-export const SampleNote = memo(function SampleNote({ font, otherStyles = [] }: Props) {
+export const SampleNote = memo(function SampleNote({ font, otherStyles = [], remark }: Props) {
   const note = useCoverage(({ text, verdicts }) => {
     const isOwnSample = font.ownSample !== '' && text.shortfallOf(font).drawsNothing;
     const able = isMissing(verdicts, font)
       ? otherStyles.filter((style) => !isMissing(verdicts, style)).length
       : 0;
-    return [isOwnSample && "The font's own sample", able > 0 && `${counted(able, 'style')} can draw this`]
+    return [
+      isOwnSample && "The font's own sample",
+      able > 0 && `${counted(able, 'style')} can draw this`,
+      remark,
+    ]
       .filter(Boolean)
       .join(' · ');
   });

@@ -8,16 +8,23 @@ import { Slider } from '@/components/ui/Slider';
 import { SAMPLE_SIZE } from '@/constants/limits';
 import { useSettings, useStores } from '@/hooks/useStores';
 
+interface Props {
+  size: number;
+  onChange: (size: number) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
 const { min, max } = SAMPLE_SIZE;
 
-export function SizeControl({ style }: { style?: StyleProp<ViewStyle> }) {
-  const { settings } = useStores();
-  const size = useSettings(({ sizePt }) => sizePt);
-  const setSize = (sizePt: number) => settings.set({ sizePt: Math.max(min, Math.min(max, sizePt)) });
-
+export function SizeControl({ size, onChange, style }: Props) {
   return (
     <View style={[layout.row, style]}>
-      <IconButton icon={Minus} label="Smaller" testID="size-down" onPress={() => setSize(size - 1)} />
+      <IconButton
+        icon={Minus}
+        label="Smaller"
+        testID="size-down"
+        onPress={() => onChange(Math.max(min, size - 1))}
+      />
       <Slider
         label="Sample size"
         testID="size-slider"
@@ -26,12 +33,23 @@ export function SizeControl({ style }: { style?: StyleProp<ViewStyle> }) {
         min={min}
         max={max}
         step={1}
-        onChange={setSize}
+        onChange={onChange}
       />
-      <IconButton icon={Plus} label="Larger" testID="size-up" onPress={() => setSize(size + 1)} />
+      <IconButton
+        icon={Plus}
+        label="Larger"
+        testID="size-up"
+        onPress={() => onChange(Math.min(max, size + 1))}
+      />
       <Label variant="label" style={[layout.figures, styles.value]}>{`${size} pt`}</Label>
     </View>
   );
+}
+
+export function SampleSizeControl({ style }: Pick<Props, 'style'>) {
+  const { settings } = useStores();
+  const size = useSettings(({ sizePt }) => sizePt);
+  return <SizeControl size={size} onChange={(sizePt) => settings.set({ sizePt })} style={style} />;
 }
 
 const styles = StyleSheet.create({ value: { minWidth: 46, fontSize: 14, fontWeight: '400' } });

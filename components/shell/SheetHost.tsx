@@ -20,7 +20,8 @@ export function SheetHost() {
   useEffect(() => sheets.close, [sheets, pathname]);
 
   if (!sheet) return null;
-  const Panel = isWide ? Popover : BottomSheet;
+  const isPopover = isWide || sheet.alwaysPopover;
+  const Panel = isPopover ? Popover : BottomSheet;
   return (
     <Modal
       transparent
@@ -40,7 +41,7 @@ export function SheetHost() {
             tabIndex={-1}
             onPress={sheets.close}
             onContextMenu={(event) => event.preventDefault()}
-            style={[styles.backdrop, !isWide && { backgroundColor: scrim }]}
+            style={[styles.backdrop, !isPopover && { backgroundColor: scrim }]}
           />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

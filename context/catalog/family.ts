@@ -1,4 +1,5 @@
-import type { Font } from './font';
+import type { FontRecord } from '@/modules/font-catalog/types';
+import { toFont, type Font } from './font';
 import { compareStrings, naturalSortKey } from './names';
 
 export interface Family {
@@ -42,8 +43,8 @@ const byRegularity = byRanks(
   (font) => !/regular/i.test(font.style),
 );
 
-export function toFamily(name: string, members: readonly Font[]): Family {
-  const fonts = [...members].sort(byStyle);
+export function toFamily(name: string, records: readonly FontRecord[]): Family {
+  const fonts = records.map((record) => toFont(record, records)).sort(byStyle);
   const regular = fonts.reduce((best, font) => (byRegularity(font, best) < 0 ? font : best));
   const otherStyles = fonts.filter((font) => font !== regular);
   return { name, sortKey: naturalSortKey(name), fonts, regular, otherStyles };

@@ -4,6 +4,8 @@ import { foldName } from './names';
 
 export interface Font extends FontRecord {
   displayName: string;
+  /** The style, with the PostScript name where the family has two of that style. */
+  styleLabel: string;
   kinds: readonly Kind[];
   /** Every name that the name filter matches, folded, one a line. */
   searchNames: string;
@@ -20,11 +22,13 @@ const KIND_RULES: Record<Kind, (record: FontRecord) => boolean> = {
   symbol: ({ traits }) => traits.symbolic,
 };
 
-export function toFont(record: FontRecord): Font {
+export function toFont(record: FontRecord, familyRecords: readonly FontRecord[]): Font {
   const { family, style, postScriptName, localizedFamilies } = record;
   const fullName = `${family} ${style}`;
+  const hasTwin = familyRecords.some((other) => other !== record && other.style === style);
   return {
     ...record,
+    styleLabel: hasTwin ? `${style} (${postScriptName})` : style,
     displayName: style === 'Regular' ? family : fullName,
     kinds: KINDS.filter((kind) => KIND_RULES[kind](record)),
     searchNames: foldName([fullName, postScriptName, ...localizedFamilies].join('\n')),

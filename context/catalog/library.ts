@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 import type { FontRecord } from '@/modules/font-catalog/types';
 import { toFamily, type Family } from './family';
-import { toFont, type Font } from './font';
+import type { Font } from './font';
 import { compareStrings } from './names';
 
 export interface Library {
@@ -29,7 +29,7 @@ export function createLibraryBuilder() {
     recordsByFamily.forEach((records, name) => {
       const known = previous.get(name);
       const isCurrent = known && shallow(known.records, records);
-      built.set(name, isCurrent ? known : { records, family: toFamily(name, records.map(toFont)) });
+      built.set(name, isCurrent ? known : { records, family: toFamily(name, records) });
     });
 
     const families = Array.from(built.values(), ({ family }) => family);

@@ -10,6 +10,13 @@ export interface Candidate {
   name: string;
 }
 
+/** Paragraphs have a size of their own, since their texture is judged at reading sizes. */
+export interface ParagraphSetting {
+  size: number;
+  /** In em. */
+  lineSpacing: number;
+}
+
 export const WATERFALL_SIZES = [72, 48, 36, 24, 18, 14, 12, 10, 8];
 
 /** In em: typical heights, so that matched fonts stay near the chosen size. */

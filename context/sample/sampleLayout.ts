@@ -19,8 +19,8 @@ export interface SampleFrame {
   width: number;
   wrap: boolean;
   maxLines: number;
-  /** In em. Without it, lines are as far apart as their ink needs. */
-  lineSpacing?: number;
+  /** Without it, lines are as far apart as their ink needs. */
+  lineHeight?: number;
 }
 
 export interface SampleLayout {
@@ -39,7 +39,7 @@ export interface SampleLayout {
 export function layOutInFrame(
   font: SampledFont,
   text: SampleText,
-  { size, width, wrap, maxLines, lineSpacing }: SampleFrame,
+  { size, width, wrap, maxLines, lineHeight }: SampleFrame,
   measure: (line: string) => TextExtents,
 ): SampleLayout {
   const roomInEm = (width * (wrap ? maxLines + 1 : 1)) / size;
@@ -67,7 +67,7 @@ export function layOutInFrame(
     size,
     above,
     below,
-    lineHeight: lineSpacing ? Math.round(lineSpacing * size) : above + below,
+    lineHeight: Math.round(lineHeight ?? above + below),
     left: room(SAMPLE_GUTTER, Math.max(...edges.map((edge) => edge.left))),
     right: room(SAMPLE_GUTTER, Math.max(...edges.map((edge) => edge.right))),
   };

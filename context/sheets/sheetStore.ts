@@ -7,6 +7,8 @@ export interface Sheet {
   content: ReactElement;
   /** As a popover. A bottom sheet is as wide as the screen. */
   width?: number;
+  /** Stays beside its anchor on narrow screens too, where a menu would be a bottom sheet. */
+  alwaysPopover?: boolean;
 }
 
 export type AnchoredSheet = Sheet & { anchor: LayoutRectangle };
