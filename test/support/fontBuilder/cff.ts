@@ -19,7 +19,8 @@ const OPERATORS = {
 
 /** From text such as "10 20 rmoveto". Numbers run from -107 to 107, and "#ff" is a raw byte. */
 function charstring(program) {
-  const bytesOf = (word) => OPERATORS[word] ?? (word[0] === '#' ? parseInt(word.slice(1), 16) : Number(word) + 139);
+  const bytesOf = (word) =>
+    OPERATORS[word] ?? (word[0] === '#' ? parseInt(word.slice(1), 16) : Number(word) + 139);
   return Uint8Array.from(program.split(' ').flatMap(bytesOf));
 }
 
@@ -29,7 +30,8 @@ function index(items) {
 }
 
 /** Operands take five bytes whatever their value, so a dictionary's size is known before its offsets are. */
-const entry = (operator, ...operands) => pack([operands.map((value) => [u8(29), u32(value)]), operator.map(u8)]);
+const entry = (operator, ...operands) =>
+  pack([operands.map((value) => [u8(29), u32(value)]), operator.map(u8)]);
 
 const PRIVATE_DICT = entry([19], 6);
 

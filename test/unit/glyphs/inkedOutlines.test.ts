@@ -62,7 +62,9 @@ describe('CFF glyphs', () => {
     ['-106 callsubr endchar', true],
     ['0 0 65 66 endchar', true],
   ])('%s', async (program, draws) => {
-    const isInked = await inkOf({ 'CFF ': cffTable({ glyphs: [program], globalSubroutines, localSubroutines }) });
+    const isInked = await inkOf({
+      'CFF ': cffTable({ glyphs: [program], globalSubroutines, localSubroutines }),
+    });
     expect(isInked(0)).toBe(draws);
   });
 
@@ -82,7 +84,9 @@ describe('CFF glyphs', () => {
   });
 
   test('a table cut short is a RangeError', async () => {
-    await expect(inkOf({ 'CFF ': cffTable({ glyphs: ['endchar'] }).slice(0, 30) })).rejects.toThrow(RangeError);
+    await expect(inkOf({ 'CFF ': cffTable({ glyphs: ['endchar'] }).slice(0, 30) })).rejects.toThrow(
+      RangeError,
+    );
   });
 });
 

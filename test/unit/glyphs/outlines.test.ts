@@ -22,14 +22,14 @@ async function polygonsOf(face, glyph, step, coordinates = []) {
 
 /** Of Source Sans 3 Regular, as fontTools reads them: advance, left, bottom, right and top. */
 const EXPECTED = {
-  'a': [504, 51, -12, 433, 498],
-  'g': [504, 45, -224, 492, 498],
-  's': [419, 28, -12, 387, 498],
-  'Q': [664, 52, -165, 627, 668],
+  a: [504, 51, -12, 433, 498],
+  g: [504, 45, -224, 492, 498],
+  s: [419, 28, -12, 387, 498],
+  Q: [664, 52, -165, 627, 668],
   '&': [609, 32, -12, 594, 668],
   '@': [847, 51, -155, 797, 646],
-  'é': [496, 45, -12, 458, 735],
-  'Å': [544, 3, 0, 541, 880],
+  é: [496, 45, -12, 458, 735],
+  Å: [544, 3, 0, 541, 880],
 };
 
 // Variable fonts are opened at weight 400, far from Source Sans's default.

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { openLatinFace } from '@/dev/kinds/labelledFonts';
 import { readInkedGlyphs } from '@/modules/font-catalog/src/sfnt/glyphs/inkedGlyphs';
@@ -30,16 +30,24 @@ test.each(['OTF/SourceSans3-Regular.otf', 'VF/SourceSans3VF-Upright.otf', 'VF/So
     const sound = await face.tables.read(tags.map((tag) => ({ tag })));
     const soundByTag = Object.fromEntries(tags.map((tag, index) => [tag, sound[index]]));
 
-    const property = fc.asyncProperty(fc.constantFrom(...tags), damage, async (tag, { first, stride, byte, kept }) => {
-      const damaged = new Uint8Array(soundByTag[tag].subarray(0, kept * soundByTag[tag].length));
-      for (let at = first; at < damaged.length; at += stride) damaged[at] = byte;
-      const tables = tableSource({ ...soundByTag, [tag]: damaged });
+    const property = fc.asyncProperty(
+      fc.constantFrom(...tags),
+      damage,
+      async (tag, { first, stride, byte, kept }) => {
+        const damaged = new Uint8Array(soundByTag[tag].subarray(0, kept * soundByTag[tag].length));
+        for (let at = first; at < damaged.length; at += stride) damaged[at] = byte;
+        const tables = tableSource({ ...soundByTag, [tag]: damaged });
 
-      await readInkedGlyphs(tables, noPause).catch(allowRangeError);
-      const measured = await measureFace({ ...face, tables }).catch(allowRangeError);
-      expect(Object.values(measured?.measurements ?? {}).flat().every(Number.isFinite)).toBe(true);
-      expect(tables.cost.trips).toBeLessThan(50);
-    });
+        await readInkedGlyphs(tables, noPause).catch(allowRangeError);
+        const measured = await measureFace({ ...face, tables }).catch(allowRangeError);
+        expect(
+          Object.values(measured?.measurements ?? {})
+            .flat()
+            .every(Number.isFinite),
+        ).toBe(true);
+        expect(tables.cost.trips).toBeLessThan(50);
+      },
+    );
     await fc.assert(property, { seed: 1, numRuns: 60 });
   },
 );

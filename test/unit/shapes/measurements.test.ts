@@ -3,7 +3,8 @@ import { googleFont } from '@/test/support/testLibrary';
 
 import { dejaVu, garamond, lato, measure, sourceSans } from './support';
 
-const measurementsOf = (...files) => Promise.all(files.map(async (file) => (await measure(file)).measurements));
+const measurementsOf = (...files) =>
+  Promise.all(files.map(async (file) => (await measure(file)).measurements));
 const distance = (a, b) => Math.hypot(...a.shape.map((value, index) => value - b.shape[index]));
 
 function expectRising(values) {
@@ -20,7 +21,9 @@ test.each([
 });
 
 test('weight follows the stems', async () => {
-  const styles = await measurementsOf(...['100Thin', '300Light', '400Regular', '700Bold', '900Black'].map(lato));
+  const styles = await measurementsOf(
+    ...['100Thin', '300Light', '400Regular', '700Bold', '900Black'].map(lato),
+  );
   expectRising(styles.map(({ weight }) => weight));
 });
 
@@ -72,7 +75,9 @@ describe('estimates for other styles', () => {
 
   test('width follows the width class', async () => {
     const [regular] = await measurementsOf(lato());
-    const estimates = [75, 100, 125].map((width) => measurementsForStyle(regular, REGULAR, { ...REGULAR, width }));
+    const estimates = [75, 100, 125].map((width) =>
+      measurementsForStyle(regular, REGULAR, { ...REGULAR, width }),
+    );
     expectRising(estimates.map(({ width }) => width));
     expect(estimates[1]).toBe(regular);
   });

@@ -19,7 +19,11 @@ export const NOTHING_DECLARED = {
   hasSymbolCmap: false,
 };
 
-export const traitNames = (traits) => Object.keys(traits).filter((name) => traits[name]).sort().join(' ');
+export const traitNames = (traits) =>
+  Object.keys(traits)
+    .filter((name) => traits[name])
+    .sort()
+    .join(' ');
 
 /** Measures a font by its letters alone. `swap` puts other characters of the font in their places. */
 export async function measure(file, { declared = {}, swap = (character) => character } = {}) {
@@ -28,6 +32,10 @@ export async function measure(file, { declared = {}, swap = (character) => chara
     const character = swap(String.fromCodePoint(codePoint));
     return character ? face.glyphOf(character.codePointAt(0)) : 0;
   };
-  const { traits, measurements } = await measureFace({ ...face, glyphOf, declared: { ...NOTHING_DECLARED, ...declared } });
+  const { traits, measurements } = await measureFace({
+    ...face,
+    glyphOf,
+    declared: { ...NOTHING_DECLARED, ...declared },
+  });
   return { traits: traitNames(traits), measurements };
 }
