@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { declaredStyle, readFaceTables } from '@/modules/font-catalog/src/reader/faceTables';
-import { facesOfFile } from '@/modules/font-catalog/src/sfnt/fontFile';
+import { facesOfFile, fileInMemory } from '@/modules/font-catalog/src/sfnt/fontFile';
 import { normalizeAxes, pinAxes } from '@/modules/font-catalog/src/sfnt/fvar';
 import type { FaceToMeasure } from '@/modules/font-catalog/src/shapes/measureFace';
 
@@ -14,10 +14,7 @@ export interface LabelledFont {
 
 /** The first face of a Latin font, as near its regular weight as it goes. */
 export async function openLatinFace(bytes: Uint8Array): Promise<FaceToMeasure> {
-  const [openFirst] = await facesOfFile({
-    size: bytes.length,
-    read: async (ranges) => ranges.map(({ offset, length }) => bytes.subarray(offset, offset + length)),
-  });
+  const [openFirst] = await facesOfFile(fileInMemory(bytes));
   const tables = await openFirst();
   const face = await readFaceTables(tables);
   const { axes } = face.variations;
