@@ -16,14 +16,8 @@
     <link rel="manifest" href="/manifest.json" />
     <style>
       :root {
-        --focus-ring: #2446c7;
-        background: #f4f1ea;
-      }
-      @media (prefers-color-scheme: dark) {
-        :root {
-          --focus-ring: #9db1ff;
-          background: #121211;
-        }
+        --focus-ring: light-dark(#2446c7, #9db1ff);
+        background: light-dark(#f4f1ea, #121211);
       }
       html,
       body,
@@ -49,12 +43,11 @@
         text-align: center;
       }
     </style>
+    <script src="/appearance.js"></script>
     <script src="/register-service-worker.js" async></script>
   </head>
   <body>
-    <noscript
-      >Sidebearing needs JavaScript to read your fonts. Turn it on for this site, then reload.</noscript
-    >
+    <noscript>Sidebearing needs JavaScript. Turn it on for this site, then reload.</noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -1,9 +1,9 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { create, type Font } from 'fontkit';
-import { openBlob } from '@/modules/font-catalog/src/browser/blobFile';
 import { Catalog } from '@/modules/font-catalog/src/scan/catalog';
 import { createSlicedReader } from '@/modules/font-catalog/src/scan/slicedReader';
+import { fileInMemory } from '@/modules/font-catalog/src/sfnt/fontFile';
 import type { FontRecord } from '@/modules/font-catalog/types';
 import { SAMPLE_FILES } from './sampleFiles';
 import { draws } from './sampleFont';
@@ -27,7 +27,7 @@ const doNothing = async () => {};
 
 const catalog = new Catalog({
   reader: createSlicedReader(
-    { listFaces: async () => faces, open: ({ bytes }) => openBlob(new Blob([bytes])) },
+    { listFaces: async () => faces, open: async ({ bytes }) => fileInMemory(bytes) },
     pause,
   ),
   snapshots: { load: async () => null, fingerprint: async () => '', save: doNothing, abandon: doNothing },

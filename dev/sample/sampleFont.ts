@@ -14,4 +14,4 @@ export interface SampleFont {
 }
 
 export const draws = ({ characterRanges }: FontDetails, codePoint: number) =>
-  characterRanges.some(([first, last]) => first <= codePoint && codePoint <= last);
+  characterRanges.some((range) => range[0] <= codePoint && codePoint <= range[1]);
