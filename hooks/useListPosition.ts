@@ -1,7 +1,8 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useRef, useState, type RefObject } from 'react';
-import type { Row } from '@/context/columns/buildRows';
-import { useStores } from './useStores';
+import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { placeAfterLeaving, rowKey, type Row } from '@/context/columns/buildRows';
+import { useColumn, useStores } from './useStores';
+import { useTopOnChange } from './useTopOnChange';
 
 const SETTLED_AFTER_MS = 200;
 /** How far the user scrolls one way before the controls fold or return. */
@@ -25,9 +26,23 @@ export function useListPosition(
 
   const [initialScrollIndex] = useState(() => {
     const { topRow, scrollOffset } = columns.getState().columns[column].position;
-    const index = topRow === null ? -1 : rows.findIndex(({ font }) => font.postScriptName === topRow);
+    const index = topRow === null ? -1 : rows.findIndex((row) => rowKey(row) === topRow);
     return index < 0 ? undefined : { index, viewOffset: -scrollOffset };
   });
+
+  // The list itself holds a row that stays in view. This finds the place when typing takes them all away.
+  const shown = useRef({ rows, start: 0, end: 0 });
+  useLayoutEffect(() => {
+    const { rows: before, start, end } = shown.current;
+    shown.current.rows = rows;
+    const index = start > 0 ? placeAfterLeaving(before, start, end, rows) : null;
+    if (index !== null) listRef.current?.scrollToIndex({ index, animated: false });
+  }, [listRef, rows]);
+
+  useTopOnChange(
+    listRef,
+    useColumn(column, ({ query, tab }) => JSON.stringify([query, tab])),
+  );
 
   function settle() {
     gestureFrom.current = null;
@@ -35,7 +50,7 @@ export function useListPosition(
     const top: Row | undefined = list?.data[list.start];
     if (!list || !top) return;
     columns.setPosition(column, {
-      topRow: list.scroll > 0 ? top.font.postScriptName : null,
+      topRow: list.scroll > 0 ? rowKey(top) : null,
       scrollOffset: Math.max(0, Math.round(list.scroll - list.positionAtIndex(list.start))),
     });
   }
@@ -46,6 +61,7 @@ export function useListPosition(
 
     const list = listRef.current?.getState();
     if (!list) return;
+    shown.current = { rows: list.data, start: list.start, end: list.end };
     const travelled = list.scroll - (gestureFrom.current ?? list.scroll);
     if (list.scroll <= 0) onScrolled(false);
     else if (Math.abs(travelled) > DELIBERATE_SCROLL && list.distanceFromEnd > FOLDABLE_OVERFLOW) {

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Chip } from '@/components/ui/Chip';
 import type { Family } from '@/context/catalog/family';
@@ -21,12 +21,7 @@ const HOLD_MS = 380;
 export const ExpandButton = memo(function ExpandButton({ family, column, tabIndex }: Props) {
   const { columns } = useStores();
   const expanded = useColumn(column, ({ expansion }) => isExpanded(expansion, family.name));
-  // A browser ends a long press with a click, which must not fold this family again.
-  const wasHeld = useRef(false);
-  const longPress = useLongPress(HOLD_MS, () => {
-    wasHeld.current = true;
-    columns.expandAll(column, true);
-  });
+  const longPress = useLongPress(HOLD_MS, () => columns.expandAll(column, true));
 
   return (
     <GestureDetector gesture={longPress} touchAction="manipulation">
@@ -39,8 +34,7 @@ export const ExpandButton = memo(function ExpandButton({ family, column, tabInde
         aria-label={`${counted(family.otherStyles.length, 'other style')} of ${family.name}`}
         aria-expanded={expanded}
         tabIndex={tabIndex}
-        onPressIn={() => (wasHeld.current = false)}
-        onPress={() => !wasHeld.current && columns.expandFamily(column, family.name, !expanded)}
+        onPress={() => columns.expandFamily(column, family.name, !expanded)}
       />
     </GestureDetector>
   );

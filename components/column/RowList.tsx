@@ -3,11 +3,10 @@ import { memo, useCallback, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/components/ui/layout';
-import type { Row } from '@/context/columns/buildRows';
+import { rowKey, type Row } from '@/context/columns/buildRows';
 import type { RowPlace } from '@/hooks/useFontActions';
 import { useListKeys } from '@/hooks/useListKeys';
 import { useListPosition } from '@/hooks/useListPosition';
-import { useColumn } from '@/hooks/useStores';
 import { FontRow } from './FontRow';
 
 interface Props {
@@ -18,7 +17,6 @@ interface Props {
 
 const ROW_HEIGHT = 97;
 
-const keyOf = (row: Row) => row.font.postScriptName;
 const isSameRow = (a: Row, b: Row) => a.font === b.font && a.family === b.family && a.isStyle === b.isStyle;
 
 export const RowList = memo(function RowList({ rows, place, onScrolled }: Props) {
@@ -26,8 +24,6 @@ export const RowList = memo(function RowList({ rows, place, onScrolled }: Props)
   const position = useListPosition(place.column, listRef, rows, onScrolled);
   const { focus, onKeyDown, keepTabStopInView } = useListKeys(listRef);
   const { bottom } = useSafeAreaInsets();
-  // Another question starts a new list at its top. Typing and expanding keep the place.
-  const question = useColumn(place.column, ({ query, tab }) => JSON.stringify([query, tab]));
 
   const renderItem = useCallback(
     ({ item, index }: LegendListRenderItemProps<Row>) => (
@@ -50,9 +46,8 @@ export const RowList = memo(function RowList({ rows, place, onScrolled }: Props)
         role="list"
         aria-label="Fonts"
         data={rows}
-        dataKey={question}
         extraData={place}
-        keyExtractor={keyOf}
+        keyExtractor={rowKey}
         itemsAreEqual={isSameRow}
         renderItem={renderItem}
         recycleItems

@@ -25,7 +25,7 @@ export function BlocksView({ candidates, match, paragraph }: Props) {
     <LegendList
       key={across}
       role="list"
-      testID="compare-list"
+      aria-label="Starred fonts"
       data={candidates}
       numColumns={across}
       extraData={setting}

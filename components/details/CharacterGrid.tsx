@@ -14,6 +14,7 @@ import { counted } from '@/context/wording';
 import { useFace } from '@/hooks/useFontData';
 import { useListKeys } from '@/hooks/useListKeys';
 import { useTheme } from '@/hooks/useTheme';
+import { useTopOnChange } from '@/hooks/useTopOnChange';
 import type { FontDetails } from '@/modules/font-catalog/types';
 import { CELL_SIZE, CharacterRow, rowHeight } from './CharacterRow';
 
@@ -30,6 +31,7 @@ export function CharacterGrid({ font, details, width, style }: Props) {
   const [typed, setTyped] = useState('');
   const listRef = useRef<LegendListRef>(null);
   const { focus, onKeyDown, keepTabStopInView } = useListKeys(listRef);
+  useTopOnChange(listRef, typed);
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
 
   const across = Math.floor(width / CELL_SIZE);
@@ -67,13 +69,12 @@ export function CharacterGrid({ font, details, width, style }: Props) {
         />
       ) : (
         face !== 'loading' && (
-          <View onKeyDown={onKeyDown} style={layout.fill}>
+          <View testID="character-grid" onKeyDown={onKeyDown} style={layout.fill}>
             <LegendList
               ref={listRef}
-              testID="character-grid"
               data={rows}
-              dataKey={`${face.fontFamily} ${across} ${typed}`}
-              keyExtractor={({ codePoints }) => String(codePoints[0])}
+              extraData={rows}
+              keyExtractor={({ codePoints, block }) => `${codePoints[0]} ${block?.name}`}
               getFixedItemSize={rowHeight}
               renderItem={({ item, index }) => (
                 <CharacterRow

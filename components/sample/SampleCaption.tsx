@@ -41,11 +41,19 @@ const styles = StyleSheet.create({
   // Its touch targets reach a little over the sample's empty top.
   caption: {
     zIndex: 1,
+    pointerEvents: 'box-none',
     flexDirection: 'row',
     minHeight: TOUCH_TARGET,
     marginBottom: -6,
     paddingLeft: SAMPLE_GUTTER,
     paddingRight: space.xs,
   },
-  start: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: space.xs },
+  start: {
+    pointerEvents: 'box-none',
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingRight: space.xs,
+  },
 });

@@ -7,6 +7,8 @@ import { formatCodePoint } from '@/context/coverage/analyzeText';
 import { useCoverage } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
+const ENTRY_HEIGHT = 48;
+
 export function MissingList({ font }: { font: Font }) {
   const { missingTint } = useTheme();
   const shortfall = useCoverage(({ text }) => text.shortfallOf(font));
@@ -18,6 +20,7 @@ export function MissingList({ font }: { font: Font }) {
       tabIndex={0}
       data={shortfall.clusters}
       initialNumToRender={40}
+      getItemLayout={(_, index) => ({ index, length: ENTRY_HEIGHT, offset: index * ENTRY_HEIGHT })}
       keyExtractor={(cluster) => cluster.codePoints.join()}
       style={styles.list}
       renderItem={({ item: { text, codePoints } }) => (
@@ -40,8 +43,8 @@ export function MissingList({ font }: { font: Font }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, maxHeight: 408, outlineOffset: -2 },
-  entry: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  list: { flexGrow: 0, maxHeight: 8.5 * ENTRY_HEIGHT, outlineOffset: -2 },
+  entry: { minHeight: ENTRY_HEIGHT, gap: space.md, paddingHorizontal: space.lg },
   tile: {
     minWidth: 40,
     height: 40,

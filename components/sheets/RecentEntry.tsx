@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,6 +6,7 @@ import { Label } from '@/components/ui/Label';
 import { layout } from '@/components/ui/layout';
 import { MenuItem } from '@/components/ui/MenuItem';
 import { space } from '@/constants/theme';
+import { swallowEndingClick } from '@/hooks/swallowEndingClick';
 import { useTheme } from '@/hooks/useTheme';
 
 interface Props {
@@ -19,15 +19,12 @@ const DELETING_SWIPE = 72;
 
 export function RecentEntry({ text, onChoose, onDelete }: Props) {
   const { surface, missingTint } = useTheme();
-  // A browser ends a mouse drag with a click, which must not choose the entry.
-  const isSwiping = useRef(false);
   const oneLine = text.trim().replace(/\s+/g, ' ');
 
   return (
     <Swipeable
       rightThreshold={DELETING_SWIPE}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableOpenStartDrag={swallowEndingClick}
       onSwipeableWillOpen={onDelete}
       renderRightActions={() => (
         <View aria-hidden style={[styles.underlay, { backgroundColor: missingTint }]}>
@@ -38,12 +35,7 @@ export function RecentEntry({ text, onChoose, onDelete }: Props) {
       )}
     >
       <View style={[layout.row, styles.entry, { backgroundColor: surface }]}>
-        <MenuItem
-          testID="recent-entry"
-          label={oneLine}
-          onPress={() => !isSwiping.current && onChoose()}
-          style={layout.fill}
-        />
+        <MenuItem testID="recent-entry" label={oneLine} onPress={onChoose} style={layout.fill} />
         <IconButton icon={X} label={`Delete ${oneLine}`} testID="recent-delete" onPress={onDelete} />
       </View>
     </Swipeable>

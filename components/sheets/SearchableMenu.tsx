@@ -1,4 +1,4 @@
-import { LegendList } from '@legendapp/list/react-native';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { layout } from '@/components/ui/layout';
@@ -6,6 +6,7 @@ import { MenuNote } from '@/components/ui/MenuItem';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { foldQuery } from '@/context/catalog/names';
+import { useTopOnChange } from '@/hooks/useTopOnChange';
 
 interface Props<Item> {
   searchLabel: string;
@@ -22,6 +23,8 @@ export function SearchableMenu<Item extends { searchNames: string }>(props: Prop
   const [typed, setTyped] = useState('');
   const inputRef = useRef<TextInput>(null);
   const query = foldQuery(typed);
+  const listRef = useRef<LegendListRef>(null);
+  useTopOnChange(listRef, query);
 
   const matches = useMemo(() => {
     const found = items.filter(({ searchNames }) => searchNames.includes(query));
@@ -49,7 +52,7 @@ export function SearchableMenu<Item extends { searchNames: string }>(props: Prop
       />
       <LegendList
         data={matches}
-        dataKey={query}
+        ref={listRef}
         extraData={renderItem}
         keyExtractor={keyOf}
         renderItem={({ item }) => renderItem(item)}

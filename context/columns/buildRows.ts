@@ -12,6 +12,8 @@ export interface Row {
   isStyle?: boolean;
 }
 
+export const rowKey = (row: Row) => row.font.postScriptName;
+
 export type TabCounts = Record<Column['tab'], number>;
 
 export function buildRows(
@@ -37,4 +39,16 @@ export function buildRows(
 
   const missing = wantsMissing ? listed : entries.length - listed;
   return { rows, counts: { rendered: entries.length - missing, missing } };
+}
+
+/**
+ * Where a list goes on when every row in view, `start` to `end`, has left it: at the next row that
+ * stayed. Null while one of them is still there to hold the place, or when none follows.
+ */
+export function placeAfterLeaving(before: readonly Row[], start: number, end: number, after: readonly Row[]) {
+  const inView = new Set(before.slice(start, end + 1).map(rowKey));
+  if (after.some((row) => inView.has(rowKey(row)))) return null;
+  const following = new Set(before.slice(end + 1).map(rowKey));
+  const index = after.findIndex((row) => following.has(rowKey(row)));
+  return index < 0 ? null : index;
 }

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { space } from '@/constants/theme';
 import { joinClusters } from '@/context/coverage/analyzeText';
 import { sampleOf, type SampledFont, type SampleText } from '@/context/coverage/fontSample';
@@ -81,7 +82,11 @@ export function textBox(
   { size, above, below, lineHeight, left, right }: SampleLayout,
   { ascent, descent }: Face,
 ) {
-  const baseline = Math.round((lineHeight + (ascent - descent) * size) / 2);
+  const centred = (lineHeight + (ascent - descent) * size) / 2;
+  // In a line too low for the font, iOS keeps the whole descent instead.
+  const baseline = Math.round(
+    Platform.OS === 'ios' ? Math.min(centred, lineHeight - descent * size) : centred,
+  );
   const top = above - baseline;
   const bottom = below - (lineHeight - baseline);
   return {
