@@ -1,0 +1,148 @@
+import '@/test/support/phone/hermes';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { AppState, Modal, ScrollView, View } from 'react-native';
+import { StoresProvider } from '@/context/StoresProvider';
+import { createSampleServices } from '@/dev/sample/sampleServices';
+import { createFontServices } from '@/modules/font-catalog';
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(300));
+
+/** Nothing is laid out under Jest, and lists show their rows only once they have a size. */
+async function layOut() {
+  await settle();
+  for (const list of screen.UNSAFE_queryAllByType(ScrollView)) {
+    fireEvent(list, 'layout', {
+      nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 1600 } },
+      persist() {},
+    });
+  }
+  await settle();
+}
+
+async function open(services = createSampleServices('sample'), initialUrl = '/') {
+  const wrapper = ({ children }) => <StoresProvider services={services}>{children}</StoresProvider>;
+  renderRouter('./app', { wrapper, initialUrl });
+  await layOut();
+}
+
+async function press(element) {
+  fireEvent.press(element);
+  await layOut();
+}
+
+function withPlatform(overrides) {
+  const { catalog, platform } = createSampleServices('sample');
+  return { catalog, platform: { ...platform, ...overrides } };
+}
+
+const latoRow = () => within(screen.getByTestId('row-Lato-Regular'));
+
+async function openLatoActions() {
+  fireEvent(latoRow().getByText('Lato'), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
+  await settle();
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  View.prototype.measure.mockImplementation((report) => report(0, 0, 390, 100));
+  View.prototype.measureInWindow.mockImplementation((report) => report(0, 0, 44, 44));
+});
+
+test('typing moves fonts to Missing, where the badge lists what they lack', async () => {
+  await open();
+  expect(screen.getByTestId('tab-missing')).toHaveTextContent('Missing (0)');
+  expect(latoRow().getByTestId('font-sample')).toHaveTextContent('The quick brown fox');
+
+  fireEvent.changeText(screen.getByTestId('sample-input'), 'Aא');
+  await press(screen.getByTestId('tab-missing'));
+  expect(latoRow().getByTestId('lacking-run')).toHaveTextContent('א');
+  await press(latoRow().getByTestId('missing-badge'));
+  expect(screen.getByTestId('missing-list')).toHaveTextContent(/U\+05D0/);
+});
+
+test('a sample names one face, with no weight or style, and ignores the system text size', async () => {
+  await open();
+  const sample = latoRow().getByTestId('font-sample');
+  expect(sample).toHaveStyle({ fontSize: 36, fontWeight: undefined, fontStyle: undefined });
+  expect(sample).toHaveProp('allowFontScaling', false);
+});
+
+test("Android's back button closes a sheet", async () => {
+  await open();
+  await press(screen.getByTestId('kind-menu'));
+  expect(screen.getByTestId('kind-serif')).toBeOnTheScreen();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(screen.queryByTestId('kind-serif')).toBeNull();
+});
+
+test('starred fonts show in every view of Compare', async () => {
+  await open();
+  await press(latoRow().getByTestId('star'));
+  await press(within(screen.getByTestId('row-DejaVuSans')).getByTestId('star'));
+  await press(screen.getByTestId('open-compare'));
+  for (const [view, testID] of [
+    ['overlay', 'overlay'],
+    ['sizes', 'waterfall'],
+    ['paragraph', 'compare-font'],
+    ['stack', 'compare-font'],
+  ]) {
+    await press(screen.getByTestId(`view-${view}`));
+    expect(screen.getAllByTestId(`${testID}-Lato-Regular`)[0]).toHaveTextContent(/^The quick/);
+  }
+});
+
+test('Show file gives the path and shares it', async () => {
+  const shareFile = jest.fn(async () => {});
+  const { catalog, platform } = withPlatform({
+    shareFile,
+    inspectFile: async () => ({ exists: true, shareable: true }),
+  });
+  const list = async () =>
+    (await catalog.list()).map((font) => ({ ...font, filePath: '/system/fonts/Lato.ttf' }));
+  await open({ catalog: { ...catalog, list }, platform });
+  await openLatoActions();
+  await press(screen.getByText('Show file'));
+  expect(screen.getByTestId('file-path')).toHaveTextContent('/system/fonts/Lato.ttf');
+  await press(screen.getByText('Share file'));
+  expect(shareFile).toHaveBeenCalledWith('/system/fonts/Lato.ttf');
+});
+
+test('where Text cannot follow free axes, the live sample is an image', async () => {
+  const services = withPlatform({
+    loadFace: async (fontFamily, axes) => ({ fontFamily, ascent: 1, descent: 0.3, imageOnly: Boolean(axes) }),
+    draw: async () => 'file:///drawn.png',
+  });
+  const { postScriptName } = (await services.catalog.list()).find(({ family }) => /VF/.test(family));
+  await open(services, `/font?name=${postScriptName}`);
+  fireEvent(screen.getByTestId('axis-wght'), 'valueChange', 555);
+  await layOut();
+  expect(screen.getByTestId('live-sample').props.source.uri).toBe('file:///drawn.png');
+});
+
+test('Settings brings in a font that the user picks, and the list is checked again on return', async () => {
+  const services = withPlatform({ pickHiddenFont: async () => 'Lato' });
+  const list = jest.spyOn(services.catalog, 'list');
+  AppState.addEventListener.mockClear();
+  await open(services, '/settings');
+  await press(screen.getByTestId('pick-font'));
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Lato/);
+  expect(list).toHaveBeenCalledTimes(2);
+
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(list).toHaveBeenCalledTimes(3);
+});
+
+test.each([
+  ['slow', /^\d+ of 20$/],
+  ['failing', "Couldn't read your fonts"],
+  ['empty', 'No fonts found'],
+])('a %s catalog shows “%s”', async (mode, title) => {
+  await open(createSampleServices(mode));
+  expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+test('without the native module, as in Expo Go, the app asks for a development build', async () => {
+  await open(createFontServices());
+  expect(screen.getByText('Sidebearing needs a development build')).toBeOnTheScreen();
+});
