@@ -1,6 +1,6 @@
 import { cmapTable } from './cmap';
 import { binarySearchFields, fixed, offsetsOf, pack, tag, u16, u32, zeros } from './fields';
-import { fvarTable, headTable, nameTable, os2Table, outlineTables, postTable } from './tables';
+import { fvarTable, gvarTable, headTable, nameTable, os2Table, outlineTables, postTable } from './tables';
 
 export const LATIN = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 
@@ -48,6 +48,7 @@ function fontTables({
     'OS/2': os2Table({ weight, widthClass, italic, codePages }),
     post: postTable({ fixedPitch }),
     fvar: axes.length > 0 ? fvarTable(axes, instances, addName) : null,
+    gvar: axes.length > 0 ? gvarTable(axes.length, codes.length + 1) : null,
     name: nameTable(allNames),
     ...tables,
   };

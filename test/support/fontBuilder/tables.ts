@@ -141,3 +141,19 @@ export function fvarTable(axes, instances, addName) {
     })),
   };
 }
+
+/** It varies nothing, but FreeType lists a font's instances only when it has one. */
+export function gvarTable(axisCount, glyphCount) {
+  const offsets = zeros((glyphCount + 1) * 2);
+  const end = u32(20 + offsets.length);
+  return {
+    version: fixed(1),
+    axisCount: u16(axisCount),
+    sharedTupleCount: u16(0),
+    sharedTuplesOffset: end,
+    glyphCount: u16(glyphCount),
+    flags: u16(0),
+    dataOffset: end,
+    offsets,
+  };
+}

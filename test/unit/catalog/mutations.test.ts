@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decodeSet, LAST_CODE_POINT } from '@/modules/font-catalog/src/characters/rangeSet';
 import { describeFace } from '@/modules/font-catalog/src/reader/describeFace';
 import { inspectFont } from '@/modules/font-catalog/src/reader/inspectFont';
