@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import path from 'node:path';
 import type { Font } from 'fontkit';
 import { contains, decodeSet } from '@/modules/font-catalog/src/characters/rangeSet';
-import { INVISIBLE } from '@/modules/font-catalog/src/characters/unicode';
+import { FORMED_IN_CONTEXT, INVISIBLE } from '@/modules/font-catalog/src/characters/unicode';
 import { describeFace } from '@/modules/font-catalog/src/reader/describeFace';
 import type { CharacterMap } from '@/modules/font-catalog/src/sfnt/cmap/characterMap';
 import { codePointLabel, openFaces, readCharacterMap, type FaceUnderTest } from './fontFiles';
@@ -70,7 +70,9 @@ async function compareFace(name: string, face: FaceUnderTest, tally: Tally): Pro
   tally.faces++;
   for (const codePoint of candidates(map, theirs)) {
     const glyph = map.glyphOf(codePoint);
-    const theirGlyph = theirs.glyphForCodePoint(codePoint)?.id ?? 0;
+    // fontkit has no glyph objects for a font of bitmaps alone, and can only say what is mapped.
+    const theirGlyph =
+      theirs.glyphForCodePoint(codePoint)?.id ?? (theirs.hasGlyphForCodePoint(codePoint) ? glyph || NaN : 0);
     const isCovered = contains(covered, codePoint);
     tally.codePoints++;
     if (glyph !== theirGlyph) {
@@ -81,6 +83,8 @@ async function compareFace(name: string, face: FaceUnderTest, tally: Tally): Pro
       if (glyph !== 0 && !isCovered) tally.blank++;
     } else if (isCovered && map.variationSelectors.includes(codePoint)) {
       explains('variation selectors listed only in a format 14 subtable');
+    } else if (isCovered && FORMED_IN_CONTEXT.has(codePoint)) {
+      explains('kashidas and stackers, whose blank glyph the font substitutes');
     } else if (isCovered && hasPictures) {
       explains('colour or bitmap glyphs, for which fontkit has no outline');
     } else {

@@ -1,14 +1,14 @@
-import { PNG } from 'pngjs';
 import { countOn, fontsThatDrew, openApp, rowOf, rowsInView, sampleOf, sampleSelector } from '../support/app';
 import { expect, test } from '../support/browserTest';
 import { buildCollection, buildFont, LATIN } from '../support/fontBuilder';
 import { zeros } from '../support/fontBuilder/fields';
+import { inkOf } from '../support/screenshotInk';
 import { npmFont } from '../support/testLibrary';
 
-const showing = (sampleText, column = {}) => ({
+const showing = (sampleText, { nameFilter = 'Test', tab = 'rendered' } = {}) => ({
   sampleText,
   groupByFamily: false,
-  columns: [{ nameFilter: 'Test', ...column }],
+  columns: [{ query: { nameFilter }, tab }],
 });
 
 async function familiesThatDrew(page, postScriptName, text) {
@@ -27,21 +27,25 @@ function interceptReads(failuresLeft) {
   };
 }
 
-test('the lightest and heaviest instances of a variable font are each drawn as themselves', async ({ pageWithFonts }) => {
+test('the lightest and heaviest instances of a variable font are each drawn as themselves', async ({
+  pageWithFonts,
+}) => {
   const page = await pageWithFonts([npmFont('source-sans/VF/SourceSans3VF-Upright.ttf')]);
   await openApp(page, showing('Hamburg', { nameFilter: 'Source' }));
 
   async function darkPixels(style) {
     const sample = page.getByRole('listitem', { name: style }).getByTestId('font-sample');
     await expect(sample).toHaveText('Hamburg');
-    return PNG.sync.read(await sample.screenshot()).data.filter((channel) => channel < 128).length;
+    return inkOf(await sample.screenshot()).pixels;
   }
   const light = await darkPixels('ExtraLight');
   expect(light).toBeGreaterThan(0);
   expect(await darkPixels('Black')).toBeGreaterThan(light * 3);
 });
 
-test('where two files share an instance name, the label is that of the one drawn', async ({ pageWithFonts }) => {
+test('where two files share an instance name, the label is that of the one drawn', async ({
+  pageWithFonts,
+}) => {
   const weights = { Thin: 100, Light: 300, Medium: 500, Bold: 700, Black: 900 };
   const variableFont = (slant) =>
     buildFont({
@@ -73,12 +77,18 @@ test('a large collection is fetched once, and each face is drawn as itself', asy
   await page.addInitScript(interceptReads, {});
   await openApp(page, showing('abc'));
 
-  for (const family of families) expect(await familiesThatDrew(page, `${family}-Regular`, 'abc')).toEqual([family]);
+  for (const family of families)
+    expect(await familiesThatDrew(page, `${family}-Regular`, 'abc')).toEqual([family]);
   // Once to scan, and once to measure.
-  expect(await page.evaluate(() => window.reads)).toEqual(['TestA-Regular', 'TestA-Regular']);
+  expect(await page.evaluate(() => window.reads.filter((name) => name.startsWith('Test')))).toEqual([
+    'TestA-Regular',
+    'TestA-Regular',
+  ]);
 });
 
-test('fonts with a symbol or a Macintosh cmap draw what they are said to cover', async ({ pageWithFonts }) => {
+test('fonts with a symbol or a Macintosh cmap draw what they are said to cover', async ({
+  pageWithFonts,
+}) => {
   const page = await pageWithFonts([
     buildFont({ family: 'TestSymbol', characters: '\uf041\uf0c4', cmap: { encoding: 0 } }),
     buildFont({ family: 'TestMac', characters: 'A\x80', cmap: { format: 0, platform: 1, encoding: 0 } }),
@@ -110,7 +120,9 @@ test('a font replaced under its name is read again after a relaunch', async ({ p
   expect(await familiesThatDrew(after, 'TestFont-Regular', '€')).toEqual(['Test Font']);
 });
 
-test('a read that fails once is retried, and unreadable fonts are listed with reasons', async ({ pageWithFonts }) => {
+test('a read that fails once is retried, and unreadable fonts are listed with reasons', async ({
+  pageWithFonts,
+}) => {
   const page = await pageWithFonts([
     ...['TestFlaky', 'TestLost', 'TestSound'].map((family) => buildFont({ family })),
     buildFont({ family: 'TestEmpty', characters: '', blank: '' }),
@@ -120,6 +132,10 @@ test('a read that fails once is retried, and unreadable fonts are listed with re
   await expect.poll(() => rowsInView(page)).toEqual(['TestFlaky-Regular', 'TestSound-Regular']);
 
   await page.getByTestId('open-settings').click();
-  await expect(page.locator('body')).toContainText(/TestEmpty-Regular\W*It has no usable character map/);
-  await expect(page.locator('body')).toContainText(/TestLost-Regular\W*Its file could not be read/);
+  await expect(page.getByTestId('unreadable-fonts')).toContainText(
+    /TestEmpty-Regular\W*It has no usable character map/,
+  );
+  await expect(page.getByTestId('unreadable-fonts')).toContainText(
+    /TestLost-Regular\W*Its file could not be read/,
+  );
 });

@@ -25,6 +25,12 @@ describe('coverage', () => {
     expect(lackingIn(await read({ characters: 'A', blank }), `A${blank}`)).toBe('B갂');
   });
 
+  test('a blank kashida is covered in a font that can substitute it', async () => {
+    const options = { characters: 'ب', blank: 'ـج' };
+    expect(lackingIn(await read(options), 'بـج')).toBe('ـج');
+    expect(lackingIn(await read({ ...options, tables: { GSUB: new Uint8Array(10) } }), 'بـج')).toBe('ج');
+  });
+
   test('a variation selector is covered when the font has sequences for it', async () => {
     const font = await read({ characters: '❤', variationSelectors: [0xfe0f] });
     expect(lackingIn(font, '❤\ufe0f\ufe0e')).toBe('\ufe0e');
