@@ -49,24 +49,24 @@ test('where two files share an instance name, the label is that of the one drawn
   const weights = { Thin: 100, Light: 300, Medium: 500, Bold: 700, Black: 900 };
   const variableFont = (slant) =>
     buildFont({
+      family: 'Test',
       style: slant || 'Regular',
       italic: slant !== '',
       axes: [{ tag: 'wght', min: 100, default: 400, max: 900 }],
       instances: Object.entries(weights).map(([weight, wght]) => ({
         style: `${weight} ${slant}`,
         at: { wght },
-        postScriptName: `Test-${weight}`,
       })),
       characters: slant ? 'i' : 'u',
     });
   const page = await pageWithFonts([variableFont(''), variableFont('Italic')]);
-  await openApp(page, showing('Ж', { tab: 'missing', nameFilter: 'Test-' }));
+  await openApp(page, showing('Ж', { tab: 'missing', nameFilter: 'Test_' }));
 
-  for (const weight of Object.keys(weights)) {
-    const label = await rowOf(page, `Test-${weight}`).getAttribute('aria-label');
+  for (const [weight, wght] of Object.entries(weights)) {
+    const label = await rowOf(page, `Test_${wght}wght`).getAttribute('aria-label');
     expect(label).toContain(weight);
     const ownLetter = label.includes('Italic') ? 'i' : 'u';
-    expect(await familiesThatDrew(page, `Test-${weight}`, ownLetter)).toEqual(['Test Font']);
+    expect(await familiesThatDrew(page, `Test_${wght}wght`, ownLetter)).toEqual(['Test Font']);
   }
 });
 

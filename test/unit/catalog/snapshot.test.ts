@@ -84,10 +84,10 @@ test("once abandoned for the user's data, it stays out of storage", async () => 
 });
 
 test("a library with large, distinct character sets is split far below Android's limit for a value", async () => {
-  const scattered = (start) =>
-    String.fromCodePoint(...Array.from({ length: 1500 }, (_, index) => start + index * 33));
+  const scattered = (gap) =>
+    String.fromCodePoint(...Array.from({ length: 1500 }, (_, index) => 0x20000 + index * gap));
   const builds = Array.from({ length: 50 }, (_, index) =>
-    buildFont({ family: `F${index}`, characters: scattered(0x20000 + index) }),
+    buildFont({ family: `F${index}`, characters: scattered(33 + index) }),
   );
   const device = createDevice(builds.map(toFace));
   await device.launch().listToEnd();
