@@ -31,7 +31,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid var(--focus-ring);
         /* Inward, so that a scrolling parent cannot cut it off. */
         outline-offset: -2px;

@@ -14,7 +14,7 @@ import { space } from '@/constants/theme';
 import { useSheet } from '@/hooks/useSheet';
 import { useColumn, useStores } from '@/hooks/useStores';
 
-/** Below this width the field has no room for its icon and its whole prompt. */
+/** Below this width the field has no room for its icons and its whole prompt. */
 const ROOMY_WIDTH = 356;
 
 function kindsSummary(kinds: readonly Kind[]): string {
@@ -33,6 +33,7 @@ export const ColumnFilters = memo(function ColumnFilters({
   const { nameFilter, kinds, favoritesOnly } = useColumn(column, (state) => state.query);
   const [kindsRef, openKinds] = useSheet();
   const [menuRef, openMenu] = useSheet();
+  const isTight = width < ROOMY_WIDTH;
 
   return (
     <View style={[layout.row, styles.filters]}>
@@ -42,13 +43,13 @@ export const ColumnFilters = memo(function ColumnFilters({
         value={nameFilter}
         onChangeText={(typed) => columns.setQuery(column, { nameFilter: typed })}
         frameStyle={[layout.fill, styles.field]}
-        {...(width < ROOMY_WIDTH && { placeholder: 'Name', before: null })}
+        {...(isTight && { placeholder: 'Name', before: null, after: null })}
       />
       <Chip
         ref={kindsRef}
         label={kindsSummary(kinds)}
         look={kinds.length > 0 ? 'accent' : 'outline'}
-        icon={ChevronDown}
+        icon={isTight && kinds.length > 0 ? undefined : ChevronDown}
         testID="kind-menu"
         aria-label={`Kind: ${kinds.map((kind) => KIND_LABELS[kind]).join(', ') || 'any'}`}
         aria-haspopup="dialog"

@@ -36,6 +36,7 @@ export const QueryChips = memo(function QueryChips({ column }: { column: number 
       {chips.map(([label, cleared]) => (
         <Chip
           key={label}
+          small
           look="accent"
           label={label}
           icon={X}

@@ -56,7 +56,7 @@ export const TextBlock = memo(function TextBlock({
   const size = useSettings((settings) => paragraph?.size ?? settings.sizePt);
   const measurements = useMeasurements(font, match !== 'size');
   return (
-    <View role="listitem" style={[styles.textBlock, { borderColor: line }]}>
+    <View role="listitem" style={[paragraph ? styles.paragraph : styles.line, { borderColor: line }]}>
       <Caption font={font} name={name} />
       <FontSample
         font={font}
@@ -103,7 +103,9 @@ export const WaterfallBlock = memo(function WaterfallBlock({ font, name, match, 
 });
 
 const styles = StyleSheet.create({
-  textBlock: { flexGrow: 1, paddingBottom: space.md, borderBottomWidth: 1 },
+  line: { paddingBottom: space.md, borderBottomWidth: 1 },
+  // Neighbours start level but end unevenly, so their rule is at the top.
+  paragraph: { marginTop: -1, paddingBottom: space.xl, borderTopWidth: 1 },
   waterfall: { paddingBottom: space.lg, borderRightWidth: 1 },
   step: { flexDirection: 'row', alignItems: 'baseline', paddingVertical: space.xs },
   size: { width: SIZE_LABEL_WIDTH, textAlign: 'right' },

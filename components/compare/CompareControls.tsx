@@ -1,5 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SampleField } from '@/components/sample/SampleField';
@@ -13,6 +13,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { space } from '@/constants/theme';
 import type { Comparison } from '@/hooks/useComparison';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
+import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
 const VIEWS = [
@@ -61,8 +62,14 @@ function Adjustments({
   toggleNames,
 }: Comparison) {
   const paddingBottom = useSafeAreaInsets().bottom + space.sm;
+  const { toasts } = useStores();
+  useEffect(() => () => toasts.setBarHeight(0), [toasts]);
+
   return (
-    <View style={[styles.adjustments, { paddingBottom }]}>
+    <View
+      onLayout={({ nativeEvent }) => toasts.setBarHeight(nativeEvent.layout.height)}
+      style={[styles.adjustments, { paddingBottom }]}
+    >
       {view === 'stack' && <SampleSizeControl style={[styles.slider, styles.size]} />}
       {view === 'paragraph' && (
         <>

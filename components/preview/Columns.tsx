@@ -14,6 +14,9 @@ export const Columns = memo(function Columns({ onScrolled }: { onScrolled: (down
   return (
     <ScrollView
       horizontal
+      // The next column may be at its top, with no way to scroll the controls back.
+      onScroll={() => onScrolled(false)}
+      scrollEventThrottle={100}
       snapToInterval={width}
       decelerationRate="fast"
       alwaysBounceHorizontal={false}

@@ -20,7 +20,9 @@ import { useStores } from '@/hooks/useStores';
 
 const LINE_HEIGHT = 22;
 const MAX_LINES = 3;
-const PADDING = (TOUCH_TARGET - LINE_HEIGHT) / 2;
+/** A clear border, since a browser lets scrolled text run through padding up to the frame. */
+const MARGIN = 8;
+const PADDING = (TOUCH_TARGET - LINE_HEIGHT) / 2 - MARGIN;
 
 export function SampleField({ style }: { style?: StyleProp<ViewStyle> }) {
   const { draft } = useStores();
@@ -41,7 +43,7 @@ export function SampleField({ style }: { style?: StyleProp<ViewStyle> }) {
       onBlur={draft.finishEditing}
       after={<SampleMenuButton />}
       frameStyle={style}
-      style={[styles.input, { maxHeight: MAX_LINES * LINE_HEIGHT * textScale + PADDING }]}
+      style={[styles.input, { maxHeight: MAX_LINES * LINE_HEIGHT * textScale + 2 * (MARGIN + PADDING) }]}
     />
   );
 }
@@ -66,6 +68,9 @@ const styles = StyleSheet.create({
     lineHeight: LINE_HEIGHT,
     paddingTop: PADDING,
     paddingBottom: PADDING,
+    borderTopWidth: MARGIN,
+    borderBottomWidth: MARGIN,
+    borderColor: 'transparent',
     fieldSizing: 'content',
   },
 });

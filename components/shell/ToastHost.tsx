@@ -14,10 +14,10 @@ import { useScheme, useTheme } from '@/hooks/useTheme';
 
 export function ToastHost() {
   const { toasts } = useStores();
-  const { toast } = useStore(toasts);
+  const { toast, barHeight } = useStore(toasts);
   const { shadow } = useTheme();
   const inverse = automaticThemes[useScheme() === 'dark' ? 'light' : 'dark'];
-  const marginBottom = useSafeAreaInsets().bottom + space.xl;
+  const marginBottom = Math.max(barHeight, useSafeAreaInsets().bottom + space.xxl) + space.lg;
   useSpokenOnIos(toast?.message);
 
   useEffect(() => {

@@ -7,6 +7,8 @@ import type { Face, TextExtents } from '@/modules/font-catalog/types';
 
 /** Room on both sides of a sample, which overhanging ink may use. */
 export const SAMPLE_GUTTER = space.lg;
+/** What a desktop's scroll bar may take from a frame's width. */
+const SCROLL_BAR = 16;
 
 /** In em. Fonts' own line metrics are ignored, so rows share a baseline unless their ink needs more. */
 const LINE = { above: 1, below: 0.3 };
@@ -36,25 +38,45 @@ export interface SampleLayout {
   right: number;
 }
 
+type Measure = (line: string) => TextExtents;
+
+/** Shaping is the cost of a keystroke, so text far beyond the frame is left out. */
+function cutToFrame(
+  font: SampledFont,
+  text: SampleText,
+  { size, width, wrap, maxLines }: SampleFrame,
+  measure: Measure,
+) {
+  function take(count: number) {
+    const sample = sampleOf(font, text, wrap, count);
+    const line = joinClusters(sample.runs).replace(/\n/g, ' ');
+    return { count, sample, line, ink: measure(line) };
+  }
+
+  if (text.shortfallOf(font).drawsNothing) {
+    // Nothing is lost by ending an own sample at its last whole character.
+    const room = wrap ? Infinity : (width - 2 * SAMPLE_GUTTER - SCROLL_BAR) / size;
+    let own = take([...font.ownSample].length);
+    while (own.count > 1 && own.ink.advance > room)
+      own = take(Math.floor((own.count * room) / own.ink.advance) || 1);
+    return own;
+  }
+
+  const room = (width * (wrap ? maxLines + 1 : 1)) / size;
+  let part = take(Math.ceil(room / NARROW_ADVANCE));
+  while (part.count < text.clusters.length && part.ink.advance < room) part = take(2 * part.count);
+  return part;
+}
+
 /** Fits a font's sample to a frame so that none of its ink is clipped. */
 export function layOutInFrame(
   font: SampledFont,
   text: SampleText,
-  { size, width, wrap, maxLines, lineHeight }: SampleFrame,
-  measure: (line: string) => TextExtents,
+  frame: SampleFrame,
+  measure: Measure,
 ): SampleLayout {
-  const roomInEm = (width * (wrap ? maxLines + 1 : 1)) / size;
-  let sample: Sample;
-  let line: string;
-  let ink: TextExtents;
-  // Shaping is the cost of a keystroke, so text far beyond the frame is left out.
-  for (let count = Math.max(1, Math.ceil(roomInEm / NARROW_ADVANCE)); ; count *= 2) {
-    sample = sampleOf(font, text, wrap, count);
-    line = joinClusters(sample.runs).replace(/\n/g, ' ');
-    ink = measure(line);
-    const available = sample.isOwnSample ? font.ownSample.length : text.clusters.length;
-    if (count >= available || ink.advance >= roomInEm) break;
-  }
+  const { size, wrap, lineHeight } = frame;
+  const { sample, line, ink } = cutToFrame(font, text, frame, measure);
 
   // Any word can end up at the edge of a wrapped line.
   const edgeWords = wrap && size * LARGE_OVERHANG > SAMPLE_GUTTER ? [...new Set(line.split(' '))] : [];
