@@ -1,15 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import { palettes } from '@/constants/theme';
+import { fontsThatDrew, longPress, openApp, sampleOf, setText } from '../support/app';
 import { expect, test } from '../support/browserTest';
-import {
-  copyFrom,
-  findRow,
-  inkOf,
-  openWithSettings,
-  readCopiedImage,
-  readCopiedText,
-} from '../support/copying';
+import { copyFrom, inkOf, readCopiedImage, readCopiedText } from '../support/copying';
 import { googleFont, npmFont } from '../support/testLibrary';
 
 const PADDING_PX = 16 * 3;
@@ -47,11 +41,7 @@ async function pasteIntoEditor(context) {
   const page = await context.newPage();
   await page.setContent('<main contenteditable></main>');
   await page.locator('main').press('ControlOrMeta+V');
-  const session = await context.newCDPSession(page);
-  const { root } = await session.send('DOM.getDocument');
-  await session.send('CSS.enable');
-  const { nodeId } = await session.send('DOM.querySelector', { nodeId: root.nodeId, selector: 'main span' });
-  const { fonts } = await session.send('CSS.getPlatformFontsForNode', { nodeId });
+  const fonts = await fontsThatDrew(page, 'main span');
   return {
     text: await page.locator('main').innerText(),
     span: page.locator('main span').first(),
@@ -61,11 +51,10 @@ async function pasteIntoEditor(context) {
 
 test('acceptance 9: image copy @both-widths', async ({ page, context }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.goto('/');
-  await page.getByTestId('sample-input').fill('Hello');
-  const row = await findRow(page, 'GreatVibes-Regular');
-  await expect(row.getByTestId('font-sample')).toHaveText('Hello');
-  await row.click({ delay: 800 });
+  await openApp(page);
+  await setText(page, 'Hello');
+  await page.getByTestId('name-filter').fill('Great Vibes');
+  await longPress(sampleOf(page, 'GreatVibes-Regular'));
   await page.getByTestId('action-copy-image').click();
   await expect(page.getByTestId('toast')).toHaveText('Copied as image');
 
@@ -87,7 +76,7 @@ test.describe('a copied image', () => {
   for (const [font, file, sampleText] of FAR_REACHING) {
     for (const sizePt of [8, 36, 200]) {
       test(`clips no ink of ${font} at ${sizePt} pt`, async ({ page, context }) => {
-        await openWithSettings(page, { sampleText, sizePt });
+        await openApp(page, { sampleText, sizePt });
         expect(await copyFrom(page, font, 'image')).toBe('Copied as image');
         const ink = inkOf(await readCopiedImage(page));
         expect(ink.narrowestMargin).toBeGreaterThanOrEqual(PADDING_PX - 2);
@@ -97,13 +86,13 @@ test.describe('a copied image', () => {
   }
 
   test('has the custom text colour, and no background', async ({ page }) => {
-    await openWithSettings(page, { colorMode: 'custom', textColor: '#FF0000', backgroundColor: '#000000' });
+    await openApp(page, { colorMode: 'custom', textColor: '#FF0000', backgroundColor: '#000000' });
     await copyFrom(page, 'Lato-Regular', 'image');
     expect(inkOf(await readCopiedImage(page)).colors).toEqual(['#FF0000']);
   });
 
   test('keeps the mark on a lacking character, at the left end of right-to-left text', async ({ page }) => {
-    await openWithSettings(page, { sampleText: 'קצת מאוד ก' });
+    await openApp(page, { sampleText: 'קצת מאוד ก' });
     expect(await copyFrom(page, 'DejaVuSans', 'image', 'missing')).toContain('lacks 1 character');
     const image = await readCopiedImage(page);
     const half = Math.floor(image.width / 2);
@@ -113,13 +102,13 @@ test.describe('a copied image', () => {
   });
 
   test('holds the own sample of a font that draws none of the text', async ({ page }) => {
-    await openWithSettings(page, { sampleText: 'Ж' });
+    await openApp(page, { sampleText: 'Ж' });
     expect(await copyFrom(page, 'FontAwesome', 'image', 'missing')).toContain('own sample');
     expect(inkOf(await readCopiedImage(page)).colors).toEqual(['#000000']);
   });
 
   test('wraps at the width of its row @both-widths', async ({ page, viewport }) => {
-    await openWithSettings(page, { sampleText: PANGRAM.repeat(4), wrap: true, sizePt: 30 });
+    await openApp(page, { sampleText: PANGRAM.repeat(4), wrap: true, sizePt: 30 });
     await page.setViewportSize({ ...viewport, width: Math.min(viewport.width, 800) });
     expect(await copyFrom(page, 'Lato-Regular', 'image')).toBe('Copied as image');
     const { width } = await page.getByTestId('row-Lato-Regular').boundingBox();
@@ -133,7 +122,7 @@ test.describe('a copied image', () => {
     test(`of 2,000 characters at 200 pt is scaled down, with wrap ${wrap ? 'on' : 'off'}`, async ({
       page,
     }) => {
-      await openWithSettings(page, { sampleText: PANGRAM.repeat(45).slice(0, 2000), sizePt: 200, wrap });
+      await openApp(page, { sampleText: PANGRAM.repeat(45).slice(0, 2000), sizePt: 200, wrap });
       expect(await copyFrom(page, 'Lato-Regular', 'image')).toContain('scaled down');
       const image = await readCopiedImage(page);
       expect(wrap ? image.height : image.width).toBe(4096);
@@ -146,7 +135,7 @@ test.describe('a copied image', () => {
 test.describe('styled text', () => {
   test('pastes markup as text, in a family whose name ends in a digit', async ({ page, context }) => {
     const sampleText = '<b>a&b</b> {\\x} 😀';
-    await openWithSettings(page, { sampleText });
+    await openApp(page, { sampleText });
     expect(await copyFrom(page, 'SourceSans3-Regular', 'styled', 'missing')).toContain('lacks 1 character');
     expect(await readCopiedText(page)).toBe(sampleText);
     expect(await readCopiedText(page, 'text/html')).toContain('SourceSans3-Regular');
@@ -159,7 +148,7 @@ test.describe('styled text', () => {
   for (const font of ['Lato-Black', 'SourceSans3-It', 'DejaVuSansCondensed']) {
     test(`pastes in ${font} itself, with its lines, spaces, size and colour`, async ({ page, context }) => {
       const sampleText = 'One   two\n  three';
-      await openWithSettings(page, {
+      await openApp(page, {
         sampleText,
         wrap: true,
         sizePt: 24,
@@ -180,7 +169,7 @@ for (const [what, name] of [
   ['postscript', 'SourceSans3-It'],
 ]) {
   test(`copies the name ${name}`, async ({ page }) => {
-    await page.goto('/');
+    await openApp(page);
     expect(await copyFrom(page, 'SourceSans3-It', what)).toContain(name);
     expect(await readCopiedText(page)).toBe(name);
   });
@@ -193,7 +182,7 @@ for (const what of ['styled', 'image']) {
       Object.assign(navigator.clipboard, { write: refuse, writeText: refuse });
       document.execCommand = () => false;
     });
-    await page.goto('/');
+    await openApp(page);
     expect(await copyFrom(page, 'Lato-Regular', what)).toBe("Couldn't copy");
   });
 }

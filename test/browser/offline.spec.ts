@@ -11,8 +11,9 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { serveFolder } from '@/dev/tools/webExport';
+import { openApp } from '../support/app';
 import { expect, test as base } from '../support/browserTest';
-import { copyFrom, openWithSettings } from '../support/copying';
+import { copyFrom } from '../support/copying';
 
 /** A host of the test's own, which it can stop or give a new release. */
 const test = base.extend({
@@ -173,7 +174,7 @@ test.describe('the content security policy', () => {
   });
 
   test('lets the app scan, draw, load a font from bytes and scale an image', async ({ page }) => {
-    await openWithSettings(page, { sizePt: 200 });
+    await openApp(page, { sizePt: 200 });
     expect(await copyFrom(page, 'Lato-Regular', 'image')).toContain('scaled down');
     await page.evaluate(async () => {
       const [font] = await queryLocalFonts({ postscriptNames: ['Lato-Bold'] });
@@ -193,7 +194,11 @@ for (const [colorScheme, appearance, background] of [
   }) => {
     await page.emulateMedia({ colorScheme });
     await page.route('**/_expo/**', (route) => route.abort());
-    await openWithSettings(page, { appearance });
+    await page.addInitScript(
+      (json) => localStorage.setItem('sidebearing.settings.v1', json),
+      JSON.stringify({ appearance }),
+    );
+    await page.goto('/');
     await expect(page.locator('html')).toHaveCSS('background-color', background);
   });
 }

@@ -1,27 +1,13 @@
 import { PNG } from 'pngjs';
+import { catalogSettled, chooseAction } from './app';
 import { expect } from './browserTest';
 
-/** Opens the app as if it had been left with these settings. */
-export async function openWithSettings(page, settings) {
-  await page.addInitScript(
-    (json) => localStorage.setItem('sidebearing.settings.v1', json),
-    JSON.stringify(settings),
-  );
-  await page.goto('/');
-}
-
-export async function findRow(page, postScriptName, tab = 'rendered') {
+/** Chooses one of a font's copy actions, and gives the toast that it ends in. */
+export async function copyFrom(page, postScriptName, what, tab = 'rendered') {
+  await catalogSettled(page);
   await page.getByTestId(`tab-${tab}`).click();
   await page.getByTestId('name-filter').fill(postScriptName);
-  await expect(page.getByTestId('scan-indicator')).toBeHidden();
-  return page.getByTestId(`row-${postScriptName}`);
-}
-
-/** Chooses one of a font's copy actions, and gives the toast that it ends in. */
-export async function copyFrom(page, postScriptName, what, tab) {
-  const row = await findRow(page, postScriptName, tab);
-  await row.click({ button: 'right', position: { x: 200, y: 44 } });
-  await page.getByTestId(`action-copy-${what}`).click();
+  await chooseAction(page, postScriptName, `copy-${what}`);
   return page.getByTestId('toast').innerText();
 }
 
