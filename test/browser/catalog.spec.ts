@@ -66,7 +66,7 @@ test('where two files share an instance name, the label is that of the one drawn
     const label = await rowOf(page, `Test_${wght}wght`).getAttribute('aria-label');
     expect(label).toContain(weight);
     const ownLetter = label.includes('Italic') ? 'i' : 'u';
-    expect(await familiesThatDrew(page, `Test_${wght}wght`, ownLetter)).toEqual(['Test Font']);
+    expect(await familiesThatDrew(page, `Test_${wght}wght`, ownLetter)).toEqual(['Test']);
   }
 });
 
@@ -109,14 +109,13 @@ test('a relaunch lists fonts without reading any', async ({ pageWithFonts }) => 
 
 test('a font replaced under its name is read again after a relaunch', async ({ pageWithFonts }) => {
   const before = await pageWithFonts([buildFont()]);
-  await openApp(before, showing('€', { tab: 'missing' }));
+  await openApp(before, showing('€'));
   expect(await countOn(before, 'missing')).toBe(1);
 
   const storageState = await before.context().storageState();
   const after = await pageWithFonts([buildFont({ characters: `${LATIN}€` })], { storageState });
   await openApp(after);
   await expect(after.getByTestId('tab-rendered')).toHaveText('Rendered (1)');
-  await after.getByTestId('tab-rendered').click();
   expect(await familiesThatDrew(after, 'TestFont-Regular', '€')).toEqual(['Test Font']);
 });
 

@@ -148,6 +148,10 @@ describe('a font replaced under its old name, where files have no dates', () => 
   async function relaunchAfter(delay) {
     const device = createDevice([namedFace('A'), namedFace('B')]);
     await device.launch().listToEnd();
+    jest.advanceTimersByTime(1000);
+    await device.launch().listToEnd();
+    // That was the first sweep.
+    expect(opened(device)).toEqual(['A', 'B']);
     device.faces[1] = namedFace('B', { characters: `${LATIN}€` });
     jest.advanceTimersByTime(delay);
     const { catalog, listToEnd } = device.launch();
