@@ -1,4 +1,4 @@
-import * as Clipboard from 'expo-clipboard';
+import { copyPlainText } from '@/context/clipboard/plainText';
 import { useStores } from './useStores';
 
 const COPY_FAILED = "Couldn't copy";
@@ -13,7 +13,7 @@ export function useToastedAction() {
   }
 
   const copyString = (text: string) =>
-    perform(async () => ((await Clipboard.setStringAsync(text)) ? `Copied “${text}”` : COPY_FAILED));
+    perform(async () => ((await copyPlainText(text)) ? `Copied “${text}”` : COPY_FAILED));
 
   return { perform, copyString };
 }

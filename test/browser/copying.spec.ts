@@ -175,7 +175,7 @@ for (const [what, name] of [
   });
 }
 
-for (const what of ['styled', 'image']) {
+for (const what of ['styled', 'image', 'name', 'postscript']) {
   test(`a refused write says so: ${what}`, async ({ page }) => {
     await page.addInitScript(() => {
       const refuse = () => Promise.reject(new DOMException('Write permission denied.', 'NotAllowedError'));
