@@ -69,6 +69,7 @@ test('acceptance 9: image copy @both-widths', async ({ page, context }) => {
 
 test.describe('a copied image', () => {
   const FAR_REACHING = [
+    ['NotoNastaliqUrdu-Regular', googleFont('noto-nastaliq-urdu', 'NotoNastaliqUrdu'), 'گنیں چكے'],
     ['GreatVibes-Regular', GREAT_VIBES, 'fjgy'],
     ['SourceSans3-It', npmFont('source-sans/OTF/SourceSans3-It.otf'), 'Ẫ ỵ'],
     ['Itim-Regular', googleFont('itim', 'Itim'), 'ปี้ฐูญุ่'],

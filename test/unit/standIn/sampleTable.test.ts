@@ -19,11 +19,16 @@ const visibleCodePoints = [...new Set(fonts.flatMap((font) => font.characterSet)
 
 const hasInk = (glyph) => glyph.id !== 0 && glyph.path.commands.length > 0;
 
+/** A blank glyph may be replaced in shaping. fontkit must be told to isolate the newest Arabic letters. */
+const draws = (font, codePoint) =>
+  hasInk(font.glyphForCodePoint(codePoint)) ||
+  font.layout(String.fromCodePoint(codePoint), ['isol'], 'DFLT').glyphs.some(hasInk);
+
 describe.each(fonts.map((font) => [font.postscriptName, font]))('the stand-in’s %s', (name, font) => {
   test('lacks exactly what its file does not draw', () => {
     const mapped = new Set(font.characterSet);
     const lacking = visibleCodePoints.filter(
-      (codePoint) => !mapped.has(codePoint) || !hasInk(font.glyphForCodePoint(codePoint)),
+      (codePoint) => !mapped.has(codePoint) || !draws(font, codePoint),
     );
     expect(catalog.coverage(name, visibleCodePoints)).toEqual(lacking);
   });
