@@ -81,6 +81,12 @@ describe('scripts and own samples', () => {
     ['an emoji font', { characters: `#0123${run(0x1f300, 0x3c1)}` }, [], '😀😂'],
     ['an icon font with blank letters', { characters: run(0xe000, 24), blank: LATIN }, [], '\ue000\ue001'],
     ['an icon font with an alphabet', { characters: LATIN + run(0xe000, 480) }, ['Latn'], '\ue000\ue014'],
+    [
+      'a font named for its symbols',
+      { family: 'Test Symbols', characters: LATIN + run(0x410, 32) + run(0xe000, 480) },
+      ['Latn', 'Cyrl'],
+      '\ue000',
+    ],
     ['a symbol font', SYMBOL_FONT, [], '\uf041\uf042'],
     ['a font of figures', { characters: '0123\u0301\u25cc' }, [], '0123'],
   ])('%s', async (_, options, languages, start) => {
