@@ -7,6 +7,7 @@ import { createCoverageStore } from './coverage/coverageStore';
 import { createFavoritesStore } from './favorites/favoritesStore';
 import { createLanguageStore } from './languages/languageStore';
 import { createDraftStore } from './sample/draftStore';
+import { createPaintQueue } from './sample/paintQueue';
 import { createRecentsStore } from './sample/recentsStore';
 import { createSettingsStore } from './settings/settingsStore';
 import { createSheetStore } from './sheets/sheetStore';
@@ -43,6 +44,9 @@ export function createStores(services: FontServices) {
     ),
     faces: createFontCache((postScriptName) => platform.loadFace(postScriptName)),
     details: createFontCache((postScriptName) => platform.readDetails(postScriptName)),
+    // A browser blocks for milliseconds to find one face among thousands.
+    faceQueue: createPaintQueue({ busyMs: 4, quietMs: 40 }),
+    textQueue: createPaintQueue({ busyMs: 0, quietMs: 0 }),
     sheets: createSheetStore(),
 
     /** Reads everything that the first screen depends on. */

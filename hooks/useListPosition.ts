@@ -30,6 +30,9 @@ export function useListPosition(
     return index < 0 ? undefined : { index, viewOffset: -scrollOffset };
   });
 
+  // Asking the list in the middle of an update would force a layout.
+  const isScrolled = useRef(initialScrollIndex !== undefined);
+
   // The list itself holds a row that stays in view. This finds the place when typing takes them all away.
   const shown = useRef({ rows, start: 0, end: 0 });
   useLayoutEffect(() => {
@@ -61,6 +64,7 @@ export function useListPosition(
 
     const list = listRef.current?.getState();
     if (!list) return;
+    isScrolled.current = list.scroll > 0;
     shown.current = { rows: list.data, start: list.start, end: list.end };
     const travelled = list.scroll - (gestureFrom.current ?? list.scroll);
     if (list.scroll <= 0) onScrolled(false);
@@ -80,7 +84,7 @@ export function useListPosition(
       size: true,
       data: true,
       // A list at its top stays there when fonts arrive above its first row.
-      shouldRestorePosition: () => (listRef.current?.getState().scroll ?? 0) > 0,
+      shouldRestorePosition: () => isScrolled.current,
     },
   };
 }

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import type { Font } from '@/context/catalog/font';
+import type { SampleText } from '@/context/coverage/fontSample';
 import { layOutInFrame, type SampleFrame } from '@/context/sample/sampleLayout';
 import type { Face } from '@/modules/font-catalog/types';
-import { useCoverage, useStores } from './useStores';
+import { useStores } from './useStores';
 
-export function useSampleLayout(font: Font, { fontFamily }: Face, frame: SampleFrame) {
+export function useSampleLayout(font: Font, { fontFamily }: Face, text: SampleText, frame: SampleFrame) {
   const { platform } = useStores();
-  const text = useCoverage((coverage) => coverage.text);
   const { size, width, wrap, maxLines, lineHeight } = frame;
 
   return useMemo(

@@ -1,8 +1,9 @@
-import { memo } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { arrowFocus } from '@/components/ui/arrowFocus';
 import { Label } from '@/components/ui/Label';
 import { layout } from '@/components/ui/layout';
+import { memoShell } from '@/components/ui/memoShell';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import type { TabCounts } from '@/context/columns/buildRows';
@@ -16,9 +17,7 @@ const TABS = [
 ] as const;
 
 export const ColumnTabs = memo(function ColumnTabs({ column, ...counts }: TabCounts & { column: number }) {
-  const { columns } = useStores();
-  const { ink, line } = useTheme();
-  const current = useColumn(column, (state) => state.tab);
+  const { line } = useTheme();
   // Counts run up during a scan, and only where they end is worth hearing.
   const isSettled = useCatalog((catalog) => catalog.phase !== 'scanning');
   useSpokenOnIos(isSettled ? `${counts.rendered} rendered, ${counts.missing} missing` : undefined);
@@ -31,27 +30,34 @@ export const ColumnTabs = memo(function ColumnTabs({ column, ...counts }: TabCou
       style={[styles.tabs, { borderColor: line }]}
     >
       {TABS.map(({ tab, name }) => (
-        <Touchable
-          key={tab}
-          role="tab"
-          testID={`tab-${tab}`}
-          aria-selected={tab === current}
-          feedback="fade"
-          onPress={() => tab !== current && columns.setTab(column, tab)}
-          style={[layout.shrink, styles.tab]}
-        >
-          <Label
-            variant="label"
-            tone={tab === current ? 'ink' : 'muted'}
-            numberOfLines={1}
-            style={layout.figures}
-          >
-            {`${name} (${counts[tab]})`}
-          </Label>
-          {tab === current && <View style={[styles.underline, { backgroundColor: ink }]} />}
-        </Touchable>
+        <Tab key={tab} column={column} tab={tab}>
+          {`${name} (${counts[tab]})`}
+        </Tab>
       ))}
     </View>
+  );
+});
+
+type TabProps = PropsWithChildren<{ column: number; tab: keyof TabCounts }>;
+
+const Tab = memoShell(function Tab({ column, tab, children }: TabProps) {
+  const { columns } = useStores();
+  const { ink } = useTheme();
+  const isCurrent = useColumn(column, (state) => state.tab === tab);
+  return (
+    <Touchable
+      role="tab"
+      testID={`tab-${tab}`}
+      aria-selected={isCurrent}
+      feedback="fade"
+      onPress={() => !isCurrent && columns.setTab(column, tab)}
+      style={[layout.shrink, styles.tab]}
+    >
+      <Label variant="label" tone={isCurrent ? 'ink' : 'muted'} numberOfLines={1} style={layout.figures}>
+        {children}
+      </Label>
+      {isCurrent && <View style={[styles.underline, { backgroundColor: ink }]} />}
+    </Touchable>
   );
 });
 

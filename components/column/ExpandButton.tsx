@@ -1,12 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { Chip } from '@/components/ui/Chip';
+import { LongPressArea } from '@/components/ui/LongPressArea';
 import type { Family } from '@/context/catalog/family';
 import { isExpanded } from '@/context/columns/columnsStore';
 import { counted } from '@/context/wording';
-import { useLongPress } from '@/hooks/useLongPress';
 import { useColumn, useStores } from '@/hooks/useStores';
 
 interface Props {
@@ -21,10 +20,9 @@ const HOLD_MS = 380;
 export const ExpandButton = memo(function ExpandButton({ family, column, tabIndex }: Props) {
   const { columns } = useStores();
   const expanded = useColumn(column, ({ expansion }) => isExpanded(expansion, family.name));
-  const longPress = useLongPress(HOLD_MS, () => columns.expandAll(column, true));
 
   return (
-    <GestureDetector gesture={longPress} touchAction="manipulation">
+    <LongPressArea holdMs={HOLD_MS} onHold={() => columns.expandAll(column, true)}>
       <Chip
         small
         look="quiet"
@@ -36,6 +34,6 @@ export const ExpandButton = memo(function ExpandButton({ family, column, tabInde
         tabIndex={tabIndex}
         onPress={() => columns.expandFamily(column, family.name, !expanded)}
       />
-    </GestureDetector>
+    </LongPressArea>
   );
 });

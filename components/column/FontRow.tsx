@@ -1,16 +1,15 @@
 import { memo, useState, type KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { FontSample } from '@/components/sample/FontSample';
 import { SampleNote } from '@/components/sample/SampleNote';
 import { FontActions } from '@/components/sheets/FontActions';
+import { LongPressArea } from '@/components/ui/LongPressArea';
 import { space } from '@/constants/theme';
 import type { Font } from '@/context/catalog/font';
 import type { Row } from '@/context/columns/buildRows';
 import type { RowFocus } from '@/context/columns/rowFocus';
 import type { RowPlace } from '@/hooks/useFontActions';
 import { useRowFocus } from '@/hooks/useListKeys';
-import { useLongPress } from '@/hooks/useLongPress';
 import { useSheet } from '@/hooks/useSheet';
 import { letterOf } from '@/hooks/useShortcut';
 import { useStars } from '@/hooks/useStars';
@@ -39,7 +38,6 @@ export const FontRow = memo(function FontRow({ font, family, isStyle, index, pla
   const actions = { title: font.displayName, content: <FontActions font={font} place={place} /> };
   const openActions = () => openSheet(actions);
   const openActionsAt = (x: number, y: number) => sheets.open(actions, { x, y, width: 0, height: 0 });
-  const longPress = useLongPress(HOLD_MS, openActionsAt);
 
   function onKeyDown(event: KeyboardEvent) {
     if (event.ctrlKey || event.metaKey || event.altKey || event.repeat) return;
@@ -52,9 +50,10 @@ export const FontRow = memo(function FontRow({ font, family, isStyle, index, pla
   }
 
   return (
-    <GestureDetector gesture={longPress} touchAction="manipulation">
+    <LongPressArea holdMs={HOLD_MS} onHold={openActionsAt}>
       <View
         ref={rowRef}
+        collapsable={false}
         testID={`row-${font.postScriptName}`}
         role="listitem"
         aria-label={font.displayName}
@@ -90,7 +89,7 @@ export const FontRow = memo(function FontRow({ font, family, isStyle, index, pla
         <RowSample font={font} width={place.width - (isStyle ? STYLE_INDENT : 0)} />
         <SampleNote font={font} otherStyles={family?.otherStyles} />
       </View>
-    </GestureDetector>
+    </LongPressArea>
   );
 });
 

@@ -1,12 +1,13 @@
 import { LegendList, type LegendListRef, type LegendListRenderItemProps } from '@legendapp/list/react-native';
 import { memo, useCallback, useRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/components/ui/layout';
 import { rowKey, type Row } from '@/context/columns/buildRows';
 import type { RowPlace } from '@/hooks/useFontActions';
 import { useListKeys } from '@/hooks/useListKeys';
 import { useListPosition } from '@/hooks/useListPosition';
+import { useListStyle } from '@/hooks/useListStyle';
 import { FontRow } from './FontRow';
 
 interface Props {
@@ -16,13 +17,19 @@ interface Props {
 }
 
 const ROW_HEIGHT = 97;
+/** Rows beyond the edge cost each keystroke as much as those in view. A phone's fling needs more of them. */
+const DRAW_DISTANCE = Platform.OS === 'web' ? ROW_HEIGHT / 2 : ROW_HEIGHT * 2;
 
 const isSameRow = (a: Row, b: Row) => a.font === b.font && a.family === b.family && a.isStyle === b.isStyle;
+
+/** A row is recycled as one with the same buttons, since mounting them is most of its cost. */
+const rowType = ({ family }: Row) => (family?.otherStyles.length ? 'expandable' : 'single');
 
 export const RowList = memo(function RowList({ rows, place, onScrolled }: Props) {
   const listRef = useRef<LegendListRef>(null);
   const position = useListPosition(place.column, listRef, rows, onScrolled);
   const { focus, onKeyDown, keepTabStopInView } = useListKeys(listRef);
+  const listStyle = useListStyle();
   const { bottom } = useSafeAreaInsets();
 
   const renderItem = useCallback(
@@ -49,15 +56,16 @@ export const RowList = memo(function RowList({ rows, place, onScrolled }: Props)
         extraData={place}
         keyExtractor={rowKey}
         itemsAreEqual={isSameRow}
+        getItemType={rowType}
         renderItem={renderItem}
         recycleItems
         estimatedItemSize={ROW_HEIGHT}
-        drawDistance={ROW_HEIGHT * 2}
+        drawDistance={DRAW_DISTANCE}
         onFirstVisibleItemChanged={keepTabStopInView}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom }}
-        style={layout.fill}
+        style={listStyle}
         {...position}
       />
     </View>

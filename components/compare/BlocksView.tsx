@@ -1,5 +1,4 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { layout } from '@/components/ui/layout';
 import {
   blocksAcross,
   type Candidate,
@@ -7,6 +6,7 @@ import {
   type ParagraphSetting,
 } from '@/context/compare/comparison';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { useListStyle } from '@/hooks/useListStyle';
 import { TextBlock } from './CandidateBlock';
 
 interface Props {
@@ -18,6 +18,7 @@ interface Props {
 /** Stack, or given its setting, Paragraph. */
 export function BlocksView({ candidates, match, paragraph }: Props) {
   const available = useContentWidth();
+  const listStyle = useListStyle();
   const across = paragraph ? blocksAcross(available, candidates.length) : 1;
   const setting = { match, paragraph, width: available / across };
 
@@ -35,7 +36,7 @@ export function BlocksView({ candidates, match, paragraph }: Props) {
       estimatedItemSize={100}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      style={layout.fill}
+      style={listStyle}
     />
   );
 }

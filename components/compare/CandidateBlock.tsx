@@ -72,10 +72,9 @@ export const TextBlock = memo(function TextBlock({
 });
 
 export const WaterfallBlock = memo(function WaterfallBlock({ font, name, match, width }: Props) {
-  const { line } = useTheme();
   const measurements = useMeasurements(font, match !== 'size');
   return (
-    <View role="listitem" style={[styles.waterfall, { width, borderColor: line }]}>
+    <View role="listitem" style={styles.waterfall}>
       <Caption font={font} name={name} />
       {WATERFALL_SIZES.map((size) => (
         <View key={size} style={styles.step}>
@@ -106,7 +105,7 @@ const styles = StyleSheet.create({
   line: { paddingBottom: space.md, borderBottomWidth: 1 },
   // Neighbours start level but end unevenly, so their rule is at the top.
   paragraph: { marginTop: -1, paddingBottom: space.xl, borderTopWidth: 1 },
-  waterfall: { paddingBottom: space.lg, borderRightWidth: 1 },
+  waterfall: { paddingBottom: space.lg },
   step: { flexDirection: 'row', alignItems: 'baseline', paddingVertical: space.xs },
   size: { width: SIZE_LABEL_WIDTH, textAlign: 'right' },
 });

@@ -66,7 +66,7 @@ export function OverlayStage({ layers }: { layers: readonly OverlayLayer[] }) {
                 face={face}
                 layout={{ ...layouts[index], ...shared }}
                 cut="clip"
-                style={{ color: theme[tone] }}
+                color={theme[tone]}
               />
             </View>
           ))}

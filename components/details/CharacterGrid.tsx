@@ -13,6 +13,7 @@ import { groupByBlock, searchBlocks, toGridRows } from '@/context/details/charac
 import { counted } from '@/context/wording';
 import { useFace } from '@/hooks/useFontData';
 import { useListKeys } from '@/hooks/useListKeys';
+import { useListStyle } from '@/hooks/useListStyle';
 import { useTheme } from '@/hooks/useTheme';
 import { useTopOnChange } from '@/hooks/useTopOnChange';
 import type { FontDetails } from '@/modules/font-catalog/types';
@@ -32,6 +33,7 @@ export function CharacterGrid({ font, details, width, style }: Props) {
   const listRef = useRef<LegendListRef>(null);
   const { focus, onKeyDown, keepTabStopInView } = useListKeys(listRef);
   useTopOnChange(listRef, typed);
+  const listStyle = useListStyle();
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
 
   const across = Math.floor(width / CELL_SIZE);
@@ -92,7 +94,7 @@ export function CharacterGrid({ font, details, width, style }: Props) {
               keyboardDismissMode="on-drag"
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{ paddingBottom }}
-              style={layout.fill}
+              style={listStyle}
             />
           </View>
         )

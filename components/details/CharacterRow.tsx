@@ -1,11 +1,12 @@
-import { memo, useImperativeHandle, useRef, type Ref } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { memo, useImperativeHandle, useRef, type PropsWithChildren, type Ref } from 'react';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { arrowFocus } from '@/components/ui/arrowFocus';
 import { Label } from '@/components/ui/Label';
 import { layout } from '@/components/ui/layout';
+import { memoShell } from '@/components/ui/memoShell';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, space } from '@/constants/theme';
+import { radius, space, type Palette } from '@/constants/theme';
 import type { RowFocus } from '@/context/columns/rowFocus';
 import { formatCodePoint } from '@/context/coverage/analyzeText';
 import type { GridRow } from '@/context/details/characterGrid';
@@ -71,7 +72,6 @@ interface CellProps extends Pick<Props, 'across' | 'fontFamily'> {
 }
 
 function Cell({ codePoint, across, fontFamily, onFocus, ref }: CellProps) {
-  const { ink, muted } = useTheme();
   const [anchorRef, openSheet] = useSheet();
   const character = String.fromCodePoint(codePoint);
   const code = formatCodePoint(codePoint);
@@ -87,15 +87,25 @@ function Cell({ codePoint, across, fontFamily, onFocus, ref }: CellProps) {
       onPress={() => openSheet({ title: code, content: <CharacterMenu character={character} />, width: 220 })}
       style={[styles.cell, { width: `${100 / across}%` }]}
     >
-      <Text allowFontScaling={false} style={[styles.glyph, { fontFamily, color: ink }]}>
+      <CellText style={styles.glyph} tone="ink" fontFamily={fontFamily}>
         {character}
-      </Text>
-      <Text allowFontScaling={false} style={[styles.code, { color: muted }]}>
+      </CellText>
+      <CellText style={styles.code} tone="muted">
         {code}
-      </Text>
+      </CellText>
     </Touchable>
   );
 }
+
+type CellTextProps = PropsWithChildren<{ style: TextStyle; tone: keyof Palette; fontFamily?: string }>;
+
+const CellText = memoShell(function CellText({ style, tone, fontFamily, children }: CellTextProps) {
+  return (
+    <Text allowFontScaling={false} style={[style, { fontFamily, color: useTheme()[tone] }]}>
+      {children}
+    </Text>
+  );
+});
 
 const styles = StyleSheet.create({
   heading: { height: HEADING_HEIGHT, gap: space.md, paddingHorizontal: space.lg, borderTopWidth: 1 },

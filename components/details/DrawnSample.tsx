@@ -4,7 +4,7 @@ import type { Font } from '@/context/catalog/font';
 import { SAMPLE_GUTTER, type SampleFrame } from '@/context/sample/sampleLayout';
 import { useLatestResult } from '@/hooks/useLatestResult';
 import { useSampleLayout } from '@/hooks/useSampleLayout';
-import { useStores } from '@/hooks/useStores';
+import { useCoverage, useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import type { Face } from '@/modules/font-catalog/types';
 
@@ -12,7 +12,8 @@ import type { Face } from '@/modules/font-catalog/types';
 export function DrawnSample({ font, face, frame }: { font: Font; face: Face; frame: SampleFrame }) {
   const { platform } = useStores();
   const { sampleInk } = useTheme();
-  const { sample, size } = useSampleLayout(font, face, frame);
+  const text = useCoverage((coverage) => coverage.text);
+  const { sample, size } = useSampleLayout(font, face, text, frame);
   const wrapWidthPt = frame.width - 2 * SAMPLE_GUTTER;
 
   const image = useLatestResult(

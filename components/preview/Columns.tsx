@@ -5,6 +5,7 @@ import { columnWidth } from '@/context/columns/columnWidth';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useSettings } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
+import { TextWhileFocused } from './TextWhileFocused';
 
 export const Columns = memo(function Columns({ onScrolled }: { onScrolled: (downward: boolean) => void }) {
   const { line } = useTheme();
@@ -23,9 +24,11 @@ export const Columns = memo(function Columns({ onScrolled }: { onScrolled: (down
       keyboardShouldPersistTaps="handled"
       style={[styles.columns, { borderColor: line }]}
     >
-      {Array.from({ length: count }, (_, column) => (
-        <Column key={column} column={column} width={width} onScrolled={onScrolled} />
-      ))}
+      <TextWhileFocused>
+        {Array.from({ length: count }, (_, column) => (
+          <Column key={column} column={column} width={width} onScrolled={onScrolled} />
+        ))}
+      </TextWhileFocused>
     </ScrollView>
   );
 });

@@ -29,11 +29,13 @@ export const FontSample = memo(function FontSample({
   if (isBlank) return <Placeholder font={font} frame={frame} note="This font has no visible characters" />;
   if (face === 'failed')
     return <Placeholder font={font} frame={frame} note="This font can't be drawn here" />;
-  if (face === 'loading') return <Placeholder font={font} frame={frame} />;
+  const placeholder = <Placeholder font={font} frame={frame} />;
+  if (face === 'loading') return placeholder;
+  const sample = { font, face, frame, testID };
   return wrap ? (
-    <WrappedSample key={font.postScriptName} font={font} face={face} frame={frame} testID={testID} />
+    <WrappedSample key={font.postScriptName} placeholder={placeholder} {...sample} />
   ) : (
-    <LineSample font={font} face={face} frame={frame} testID={testID} />
+    <LineSample {...sample} />
   );
 });
 

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { layout } from '@/components/ui/layout';
+import { memoShell } from '@/components/ui/memoShell';
 import { space, TOUCH_TARGET } from '@/constants/theme';
 import { SAMPLE_GUTTER } from '@/context/sample/sampleLayout';
 
@@ -15,11 +16,13 @@ interface Props extends PropsWithChildren {
 
 const SPOKEN_ACTIONS = [{ name: 'longpress', label: 'Font actions' }];
 
+const Box = memoShell((props: ViewProps) => <View {...props} />);
+
 /** The line above a sample. */
 export function SampleCaption({ name, beside, onOpenActions, children }: Props) {
   return (
-    <View style={styles.caption}>
-      <View style={styles.start}>
+    <Box style={styles.caption}>
+      <Box style={styles.start}>
         <Label
           variant="caption"
           tone="muted"
@@ -31,9 +34,9 @@ export function SampleCaption({ name, beside, onOpenActions, children }: Props) 
           {name}
         </Label>
         {beside}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -26,7 +26,7 @@ const PADDING = (TOUCH_TARGET - LINE_HEIGHT) / 2 - MARGIN;
 
 export function SampleField({ style }: { style?: StyleProp<ViewStyle> }) {
   const { draft } = useStores();
-  const { text } = useStore(draft);
+  const text = useStore(draft, (state) => state.text);
   const textScale = Math.min(useWindowDimensions().fontScale, CONTROL_TEXT_MAX_SCALE);
   const inputRef = useRef<TextInput>(null);
   useComposition(inputRef, draft.setComposing);

@@ -1,47 +1,75 @@
-import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { memo, type PropsWithChildren } from 'react';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { memoShell } from '@/components/ui/memoShell';
 import { textBox, type SampleLayout } from '@/context/sample/sampleLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { Face } from '@/modules/font-catalog/types';
 
-interface Props extends TextProps {
+interface Props extends Pick<TextProps, 'testID'> {
   face: Face;
   layout: SampleLayout;
   /** How a single line ends when it is too long. Without it, the text wraps. */
   cut?: 'tail' | 'clip';
+  color?: string;
 }
 
 /** Draws every sample. What the font lacks is a marked run in system type, never a silent fallback. */
-export function SampleRuns({ face, layout, cut, style, ...props }: Props) {
-  const { sample } = layout;
-  const { sampleInk, missing, missingTint } = useTheme();
-  const mark = [styles.mark, { color: missing, backgroundColor: missingTint }];
+export function SampleRuns({ face, layout, cut, color, testID }: Props) {
+  const { runs, rightToLeft } = layout.sample;
+  const { sampleInk } = useTheme();
+  return (
+    <SampleBox
+      testID={testID}
+      cut={cut}
+      rightToLeft={rightToLeft}
+      fontFamily={face.fontFamily}
+      color={color ?? sampleInk}
+      {...textBox(layout, face)}
+    >
+      {runs.map(({ text, lacking }, index) => (lacking ? <LackingRun key={index} text={text} /> : text))}
+    </SampleBox>
+  );
+}
+
+interface SampleBoxProps extends TextStyle, PropsWithChildren<Pick<Props, 'cut' | 'testID'>> {
+  rightToLeft: boolean;
+}
+
+/** Takes its style as plain props, so that most keystrokes change its characters and nothing else. */
+const SampleBox = memoShell(function SampleBox({
+  cut,
+  rightToLeft,
+  testID,
+  children,
+  ...style
+}: SampleBoxProps) {
   return (
     <Text
+      testID={testID}
       allowFontScaling={false}
-      dir={sample.rightToLeft ? 'rtl' : 'ltr'}
+      dir={rightToLeft ? 'rtl' : 'ltr'}
       numberOfLines={cut && 1}
       ellipsizeMode={cut}
       style={[
         styles.sample,
         cut && styles[cut],
-        sample.rightToLeft ? styles.rightToLeft : styles.leftToRight,
-        { fontFamily: face.fontFamily, color: sampleInk, ...textBox(layout, face) },
+        rightToLeft ? styles.rightToLeft : styles.leftToRight,
         style,
       ]}
-      {...props}
     >
-      {sample.runs.map(({ text, lacking }, index) =>
-        lacking ? (
-          <Text key={index} testID="lacking-run" style={mark}>
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
+      {children}
     </Text>
   );
-}
+});
+
+const LackingRun = memo(function LackingRun({ text }: { text: string }) {
+  const { missing, missingTint } = useTheme();
+  return (
+    <Text testID="lacking-run" style={[styles.mark, { color: missing, backgroundColor: missingTint }]}>
+      {text}
+    </Text>
+  );
+});
 
 const styles = StyleSheet.create({
   // Hinting would snap the letters to pixels, and so change the proportions being judged.

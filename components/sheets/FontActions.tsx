@@ -8,6 +8,7 @@ import Info from 'lucide-react-native/icons/info';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Star from 'lucide-react-native/icons/star';
 import Type from 'lucide-react-native/icons/type';
+import { useEffect } from 'react';
 import { Divider, MenuItem } from '@/components/ui/MenuItem';
 import type { Font } from '@/context/catalog/font';
 import { useFontActions, type RowPlace } from '@/hooks/useFontActions';
@@ -17,9 +18,14 @@ import { FileSheet } from './FileSheet';
 import { SheetScroll } from './SheetScroll';
 
 export function FontActions({ font, place }: { font: Font; place: RowPlace }) {
-  const { sheets } = useStores();
+  const { sheets, details, languages } = useStores();
   const actions = useFontActions(font, place);
   const isStarred = useIsStarred(font.postScriptName);
+
+  // Fetched while the user chooses, so that the details open at once. Their screen reports a failure.
+  useEffect(() => {
+    Promise.allSettled([import('@/components/details/DetailsScreen'), details.load(font), languages.load()]);
+  }, [details, font, languages]);
 
   const showFile = () =>
     sheets.replace({ title: font.displayName, content: <FileSheet path={font.filePath} /> });

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -15,39 +16,47 @@ const LOOKS = {
   missing: { tone: 'missing', fill: 'missingTint', border: 'missingTint' },
 } as const;
 
-export interface ChipProps extends TouchableProps {
+interface PillProps {
   label: string;
   look?: keyof typeof LOOKS;
   icon?: LucideIcon;
   small?: boolean;
 }
 
+export type ChipProps = PillProps & TouchableProps;
+
 /** A pill, centred in a full-size touch target. */
-export function Chip({ label, look = 'outline', icon, small, style, ...props }: ChipProps) {
-  const theme = useTheme();
-  const { tone, fill, border } = LOOKS[look];
+export function Chip({ label, look, icon, small, style, ...props }: ChipProps) {
   return (
     <Touchable feedback="fade" style={[styles.target, style]} {...props}>
-      <View
-        style={[
-          styles.pill,
-          small && styles.smallPill,
-          { backgroundColor: theme[fill], borderColor: theme[border] },
-        ]}
-      >
-        <Label
-          variant="label"
-          tone={tone}
-          numberOfLines={1}
-          style={[layout.shrink, small && styles.smallLabel]}
-        >
-          {label}
-        </Label>
-        {icon && <Icon shape={icon} size={small ? 13 : 14} tone={tone} />}
-      </View>
+      <Pill label={label} look={look} icon={icon} small={small} />
     </Touchable>
   );
 }
+
+const Pill = memo(function Pill({ label, look = 'outline', icon, small }: PillProps) {
+  const theme = useTheme();
+  const { tone, fill, border } = LOOKS[look];
+  return (
+    <View
+      style={[
+        styles.pill,
+        small && styles.smallPill,
+        { backgroundColor: theme[fill], borderColor: theme[border] },
+      ]}
+    >
+      <Label
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        style={[layout.shrink, small && styles.smallLabel]}
+      >
+        {label}
+      </Label>
+      {icon && <Icon shape={icon} size={small ? 13 : 14} tone={tone} />}
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   target: { borderRadius: radius.lg, maxWidth: '100%' },

@@ -12,10 +12,12 @@ const SCROLL_BAR = 16;
 
 /** In em. Fonts' own line metrics are ignored, so rows share a baseline unless their ink needs more. */
 const LINE = { above: 1, below: 0.3 };
-/** In em: few texts average a narrower character, and few letters overhang further. */
-const NARROW_ADVANCE = 0.35;
+/** In em: few texts average a wider character, and few letters overhang further. */
+const WIDE_ADVANCE = 0.9;
 const LARGE_OVERHANG = 0.4;
 const TYPICAL_ADVANCE = 0.5;
+/** The rest of a text may be narrower than its start. */
+const SURPLUS = 1.2;
 
 export interface SampleFrame {
   size: number;
@@ -63,8 +65,10 @@ function cutToFrame(
   }
 
   const room = (width * (wrap ? maxLines + 1 : 1)) / size;
-  let part = take(Math.ceil(room / NARROW_ADVANCE));
-  while (part.count < text.clusters.length && part.ink.advance < room) part = take(2 * part.count);
+  let part = take(Math.ceil(room / WIDE_ADVANCE));
+  while (part.count < text.clusters.length && part.ink.advance < room) {
+    part = take(Math.ceil((SURPLUS * part.count * room) / part.ink.advance));
+  }
   return part;
 }
 

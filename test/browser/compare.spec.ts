@@ -116,3 +116,14 @@ test('the image is labelled with the names, or with numbers when they are hidden
   expect(await takeDrawn()).toEqual(['Font 1', 'Hello', 'Font 2', 'Hello']);
   expect(PNG.sync.read(readFileSync(await download.path())).height).toBeGreaterThan(2 * 3 * 36);
 });
+
+test('in a low window, a waterfall scrolls to its smallest size', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openCompare(page);
+  await page.getByTestId('view-sizes').click();
+  const sizes = page.getByTestId(`waterfall-${GARAMOND}`);
+  await sizes.first().hover();
+  await expect(sizes.last()).not.toBeInViewport();
+  await page.mouse.wheel(0, 1000);
+  await expect(sizes.last()).toBeInViewport({ ratio: 0.9 });
+});

@@ -1,40 +1,9 @@
 import '@/test/support/phone/hermes';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
-import { AppState, Modal, ScrollView, View } from 'react-native';
-import { StoresProvider } from '@/context/StoresProvider';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { AppState, Modal } from 'react-native';
 import { createSampleServices } from '@/dev/sample/sampleServices';
 import { createFontServices } from '@/modules/font-catalog';
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(300));
-
-/** Nothing is laid out under Jest, and lists show their rows only once they have a size. */
-async function layOut() {
-  await settle();
-  for (const list of screen.UNSAFE_queryAllByType(ScrollView)) {
-    fireEvent(list, 'layout', {
-      nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 1600 } },
-      persist() {},
-    });
-  }
-  await settle();
-}
-
-async function open(services = createSampleServices('sample'), initialUrl = '/') {
-  const wrapper = ({ children }) => <StoresProvider services={services}>{children}</StoresProvider>;
-  renderRouter('./app', { wrapper, initialUrl });
-  await layOut();
-}
-
-async function press(element) {
-  fireEvent.press(element);
-  await layOut();
-}
-
-function withPlatform(overrides) {
-  const { catalog, platform } = createSampleServices('sample');
-  return { catalog, platform: { ...platform, ...overrides } };
-}
+import { layOut, open, press, settle, withPlatform } from '@/test/support/phone/screens';
 
 const latoRow = () => within(screen.getByTestId('row-Lato-Regular'));
 
@@ -42,12 +11,6 @@ async function openLatoActions() {
   fireEvent(latoRow().getByText('Lato'), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
   await settle();
 }
-
-beforeEach(async () => {
-  await AsyncStorage.clear();
-  View.prototype.measure.mockImplementation((report) => report(0, 0, 390, 100));
-  View.prototype.measureInWindow.mockImplementation((report) => report(0, 0, 44, 44));
-});
 
 test('typing moves fonts to Missing, where the badge lists what they lack', async () => {
   await open();
