@@ -56,6 +56,7 @@ describe('a variable font', () => {
       { style: 'Thin', at: { wght: 100 }, postScriptName: 'TestHairline' },
       { style: 'Light', at: { wght: 300 }, postScriptName: 'Test-Regular' },
       { style: 'Black Slant', at: { wght: 900, slnt: -10 } },
+      { style: 'Extra Light', at: { wght: 200 } },
     ],
   };
 
@@ -65,6 +66,7 @@ describe('a variable font', () => {
       { postScriptName: 'TestHairline', style: 'Thin', weight: 100, axes: { wght: 100, slnt: 0, opsz: 14 } },
       { postScriptName: 'Test-Light', weight: 300 },
       { postScriptName: 'Test-BlackSlant', weight: 900, italic: true },
+      { postScriptName: 'Test-ExtraLight', weight: 200 },
     ]);
   });
 
@@ -73,6 +75,7 @@ describe('a variable font', () => {
     ["FreeType's name", listedAs('Test_900wght_-10slnt'), 'Black Slant', 900],
     ["Core Text's name", listedAs('Test-Regular_wght3840000_slntFFF60000'), 'Black Slant', 900],
     ["a name shared with another file's style", listedAs('Test_100wght', 'Thin Italic'), 'Thin', 100],
+    ['the whole style in its name', listedAs('Test_Extra-Light'), 'Extra Light', 200],
     ['its style alone', listedAs('TestVF3', 'Light'), 'Light', 300],
     ["the platform's axes", { ...listedAs('TestVF', 'Medium'), axes: { wght: 500 } }, 'Medium', 500],
   ])('finds an instance by %s', async (_, listing, style, weight) => {
