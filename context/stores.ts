@@ -26,7 +26,12 @@ export function createStores(services: FontServices) {
   const columns = createColumnsStore(recovery);
   const favorites = createFavoritesStore(recovery);
   const recents = createRecentsStore(recovery);
-  const catalog = createCatalogStore(services);
+  const faces = createFontCache((postScriptName) => platform.loadFace(postScriptName));
+  const details = createFontCache((postScriptName) => platform.readDetails(postScriptName));
+  const catalog = createCatalogStore(services, () => {
+    faces.clear();
+    details.clear();
+  });
   const languages = createLanguageStore(catalog);
 
   return {
@@ -42,8 +47,8 @@ export function createStores(services: FontServices) {
     draft: createDraftStore(settings, recents, () =>
       toasts.show(`The sample was cut to ${counted(SAMPLE_MAX_CHARACTERS, 'character')}`),
     ),
-    faces: createFontCache((postScriptName) => platform.loadFace(postScriptName)),
-    details: createFontCache((postScriptName) => platform.readDetails(postScriptName)),
+    faces,
+    details,
     // A browser blocks for milliseconds to find one face among thousands.
     faceQueue: createPaintQueue({ busyMs: 4, quietMs: 40 }),
     textQueue: createPaintQueue({ busyMs: 0, quietMs: 0 }),

@@ -13,7 +13,7 @@ interface CatalogState extends Pick<CatalogReport, 'phase' | 'unreadable' | 'sca
   failure: FontErrorCode | null;
 }
 
-export function createCatalogStore({ catalog, platform }: FontServices) {
+export function createCatalogStore({ catalog, platform }: FontServices, onFontsReplaced: () => void) {
   const buildLibrary = createLibraryBuilder();
   let records: CatalogReport['fonts'] = [];
   let hasWholeList = false;
@@ -44,6 +44,7 @@ export function createCatalogStore({ catalog, platform }: FontServices) {
     function onReport({ fonts, changes: reportedChanges, ...progress }: CatalogReport) {
       if (request !== latestRequest) return;
       changes = reportedChanges;
+      if (fonts !== records && changes.updated + changes.removed > 0) onFontsReplaced();
       // A list that was whole stays so while it is scanned again.
       const isPartial = progress.phase === 'scanning';
       store.setState({ ...progress, library: libraryOf(isPartial && hasWholeList ? records : fonts) });
