@@ -2,6 +2,7 @@ import { LegendList, type LegendListRef, type LegendListRenderItemProps } from '
 import { memo, useCallback, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { keyboardManners } from '@/components/ui/keyboardManners';
 import { layout } from '@/components/ui/layout';
 import { rowKey, type Row } from '@/context/columns/buildRows';
 import type { RowPlace } from '@/hooks/useFontActions';
@@ -62,8 +63,7 @@ export const RowList = memo(function RowList({ rows, place, onScrolled }: Props)
         estimatedItemSize={ROW_HEIGHT}
         drawDistance={DRAW_DISTANCE}
         onFirstVisibleItemChanged={keepTabStopInView}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        {...keyboardManners}
         contentContainerStyle={{ paddingBottom: bottom }}
         style={listStyle}
         {...position}

@@ -1,4 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { keyboardManners } from '@/components/ui/keyboardManners';
 import {
   blocksAcross,
   type Candidate,
@@ -34,9 +35,8 @@ export function BlocksView({ candidates, match, paragraph }: Props) {
       renderItem={({ item }) => <TextBlock {...item} {...setting} />}
       recycleItems
       estimatedItemSize={100}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       style={listStyle}
+      {...keyboardManners}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Label } from '@/components/ui/Label';
+import { keyboardManners } from '@/components/ui/keyboardManners';
 import { layout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
@@ -91,8 +92,7 @@ export function CharacterGrid({ font, details, width, style }: Props) {
               estimatedItemSize={CELL_SIZE}
               drawDistance={CELL_SIZE}
               onFirstVisibleItemChanged={keepTabStopInView}
-              keyboardDismissMode="on-drag"
-              keyboardShouldPersistTaps="handled"
+              {...keyboardManners}
               contentContainerStyle={{ paddingBottom }}
               style={listStyle}
             />

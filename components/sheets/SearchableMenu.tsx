@@ -1,6 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { keyboardManners } from '@/components/ui/keyboardManners';
 import { layout } from '@/components/ui/layout';
 import { MenuNote } from '@/components/ui/MenuItem';
 import { SearchField } from '@/components/ui/SearchField';
@@ -58,7 +59,7 @@ export function SearchableMenu<Item extends { searchNames: string }>(props: Prop
         renderItem={({ item }) => renderItem(item)}
         estimatedItemSize={51}
         recycleItems={false}
-        keyboardShouldPersistTaps="handled"
+        {...keyboardManners}
         ListEmptyComponent={items.length > 0 ? <MenuNote>{emptyNote}</MenuNote> : null}
         style={layout.fill}
       />
