@@ -45,8 +45,11 @@ export function useComparisonImage({ candidates, pair, view, match, paragraph }:
     const color = copiedColor(settings.getState());
     const specimens = await Promise.all(candidates.map((candidate) => specimenOf(candidate, sizes, color)));
     const across = view === 'stack' ? 1 : blocksAcross(width, candidates.length);
-    const wrapWidthPt = view === 'paragraph' ? width / across - 2 * SAMPLE_GUTTER : null;
-    return renderImage(drawSideBySide(specimens, { across, wrapWidthPt }, platform.measure), platform);
+    const wrapping =
+      view === 'paragraph'
+        ? { wrapWidthPt: width / across - 2 * SAMPLE_GUTTER, lineHeightPt: paragraph.lineSpacing * size }
+        : { wrapWidthPt: null };
+    return renderImage(drawSideBySide(specimens, { across, ...wrapping }, platform.measure), platform);
   }
 
   return {

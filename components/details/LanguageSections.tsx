@@ -6,6 +6,9 @@ import { useLanguages } from '@/hooks/useLanguages';
 import { useStores } from '@/hooks/useStores';
 import { LongText } from './LongText';
 
+/** A combining mark needs something to stand on. */
+const onDottedCircle = (letter: string) => letter.replace(/^\p{M}/u, '◌$&');
+
 export function LanguageSections({ font }: { font: Font }) {
   const { catalog } = useStores();
   const languages = useLanguages();
@@ -27,7 +30,9 @@ export function LanguageSections({ font }: { font: Font }) {
       <Section title={`Near misses (${nearMisses.length})`}>
         <LongText
           testID="near-misses"
-          text={nearMisses.map(({ name, letters }) => `${name}: lacks ${letters.join(' ')}`).join('\n')}
+          text={nearMisses
+            .map(({ name, letters }) => `${name}: lacks ${letters.map(onDottedCircle).join(' ')}`)
+            .join('\n')}
           absent="No other language is within a few letters."
         />
       </Section>

@@ -14,6 +14,8 @@ interface SampleSetting {
   sizePt: number;
   color: string;
   wrapWidthPt: number | null;
+  /** Without it, lines are as far apart as their ink needs. */
+  lineHeightPt?: number;
 }
 
 export interface SampleDrawing extends Drawing {
@@ -81,7 +83,7 @@ const markOf = (x: number, baseline: number, width: number): DrawnRectangle[] =>
 
 /** Lays a sample out in points, with padding around both the text and any ink that overhangs it. */
 export function layOutSample(
-  { sample, fontFamily, sizePt, color, wrapWidthPt }: SampleSetting,
+  { sample, fontFamily, sizePt, color, wrapWidthPt, lineHeightPt }: SampleSetting,
   measure: FontPlatform['measure'],
 ): SampleDrawing {
   const familyOf = (run: SampleRun) => (run.lacking ? null : fontFamily);
@@ -92,13 +94,14 @@ export function layOutSample(
   const furthest = (reach: (run: PlacedRun) => number, least = 0) => Math.max(least, ...runs.map(reach));
   const padding = IMAGE_PADDING_PT / sizePt;
   const ascent = furthest((run) => run.top, LEAST_ASCENT);
-  const lineHeight = ascent + furthest((run) => run.bottom, LEAST_DESCENT);
+  const descent = furthest((run) => run.bottom, LEAST_DESCENT);
+  const lineHeight = lineHeightPt ? lineHeightPt / sizePt : ascent + descent;
   const origin = padding + furthest((run) => Math.max(run.left, 0) - run.x);
   const baselineOf = (line: number) => padding + ascent + line * lineHeight;
 
   const inEm: Drawing = {
     width: origin + furthest((run) => run.x + run.advance + Math.max(run.right, 0)) + padding,
-    height: lines.length * lineHeight + 2 * padding,
+    height: baselineOf(lines.length - 1) + descent + padding,
     rectangles: runs.flatMap((run) =>
       run.lacking ? markOf(origin + run.x, baselineOf(run.line), run.advance) : [],
     ),

@@ -47,12 +47,12 @@ const widestLeft = (lines: readonly SampleDrawing[]) => Math.max(...lines.map((l
 /** Labelled blocks, `across` to a row. */
 export function drawSideBySide(
   specimens: readonly Specimen[],
-  { across, wrapWidthPt }: { across: number; wrapWidthPt: number | null },
+  { across, ...wrapping }: { across: number; wrapWidthPt: number | null; lineHeightPt?: number },
   measure: Measure,
 ): Drawing {
   const linesByFont = specimens.map((specimen) => [
     layOutLabel(specimen, measure),
-    ...specimen.sizes.map((sizePt) => layOutSample({ ...specimen, sizePt, wrapWidthPt }, measure)),
+    ...specimen.sizes.map((sizePt) => layOutSample({ ...specimen, sizePt, ...wrapping }, measure)),
   ]);
   const left = widestLeft(linesByFont.flat());
   const blocks = linesByFont.map((lines) => stackOnLeftEdge(lines, left));
