@@ -32,6 +32,7 @@ export function browserServicesFor(files) {
     queryLocalFonts: async () => fonts,
     // Never idle, so that no recheck outlives a test.
     requestIdleCallback: () => {},
+    addEventListener: () => {},
     Worker: InlineWorker,
   };
   Object.defineProperties(globalThis, Object.getOwnPropertyDescriptors(browser));
