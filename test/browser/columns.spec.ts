@@ -89,7 +89,7 @@ test('languages, sorts and likeness show as chips, and Clear filters clears them
   await expect(page.getByTestId('query-chip')).toHaveText('Similar to Source Sans 3');
   await expect
     .poll(async () => (await rowsInView(page)).slice(0, 2))
-    .toEqual(['SourceSans3-Regular', expect.stringContaining('SourceSans3VF')]);
+    .toEqual(['SourceSans3-Regular', 'SourceSans3Upright_400wght']);
   await page.getByTestId('query-chip').click();
   await expect(page.getByTestId('query-chip')).toHaveText('Width, narrowest first');
 });
