@@ -2,6 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScanStatus } from '@/components/catalog/ScanStatus';
 import { SampleField } from '@/components/sample/SampleField';
 import { SampleSurface } from '@/components/sample/SampleSurface';
 import { SampleSizeControl, SizeControl } from '@/components/sample/SizeControl';
@@ -46,7 +47,10 @@ export function CompareControls({ comparison, children }: PropsWithChildren<{ co
           style={styles.grow}
         />
       </View>
-      <SampleSurface style={[styles.stage, { borderColor: line }]}>{children}</SampleSurface>
+      <SampleSurface style={[styles.stage, { borderColor: line }]}>
+        {children}
+        <ScanStatus />
+      </SampleSurface>
       {!isKeyboardShown && <Adjustments {...comparison} />}
     </>
   );

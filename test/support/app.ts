@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 /** Opens the app with these values stored, and waits until the catalog has nothing left to do. */
 export async function openApp(page, { stars = [], columns = [], ...settings } = {}) {
   const stored = {

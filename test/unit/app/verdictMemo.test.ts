@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { analyzeText } from '@/context/coverage/analyzeText';
 import { createVerdictMemo, isMissing } from '@/context/coverage/verdictMemo';
 import { codePointsOf } from '@/test/support/fontBuilder';
