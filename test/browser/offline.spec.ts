@@ -17,7 +17,6 @@ import { copyFrom } from '../support/copying';
 
 /** A host of the test's own, which it can stop or give a new release. */
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   host: async ({}, provide) => {
     const folder = mkdtempSync(path.join(tmpdir(), 'sidebearing-host-'));
     cpSync(process.env.APP_FOLDER, folder, { recursive: true });
