@@ -1,4 +1,12 @@
-import { memo, useImperativeHandle, useRef, type PropsWithChildren, type Ref } from 'react';
+import {
+  memo,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type PropsWithChildren,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { arrowFocus } from '@/components/ui/arrowFocus';
@@ -15,7 +23,7 @@ import { useSheet } from '@/hooks/useSheet';
 import { useTheme } from '@/hooks/useTheme';
 import { CharacterMenu } from './CharacterMenu';
 
-export const CELL_SIZE = 76;
+export const CELL_SIZE = 96;
 const HEADING_HEIGHT = 44;
 
 export const rowHeight = ({ block }: GridRow) => CELL_SIZE + (block ? HEADING_HEIGHT : 0);
@@ -35,6 +43,10 @@ export const CharacterRow = memo(function CharacterRow({ row, index, across, fon
   const tabStopRef = useRef<View>(null);
   const isTabStop = useRowFocus(focus, index, tabStopRef);
   const tabStop = useStore(focus, ({ cell }) => (isTabStop ? Math.min(cell, row.codePoints.length - 1) : -1));
+  const shownRef = useRef({ row, index });
+  useLayoutEffect(() => {
+    shownRef.current = { row, index };
+  }, [row, index]);
 
   return (
     <View>
@@ -50,52 +62,66 @@ export const CharacterRow = memo(function CharacterRow({ row, index, across, fon
       )}
       <View onKeyDown={moveAlongRow} style={styles.cells}>
         {row.codePoints.map((codePoint, cell) => (
-          <Cell
+          <CellButton
             key={cell}
             ref={cell === tabStop ? tabStopRef : undefined}
-            codePoint={codePoint}
+            cell={cell}
             across={across}
-            fontFamily={fontFamily}
-            onFocus={() => focus.settleOn(index, cell)}
-          />
+            focus={focus}
+            shownRef={shownRef}
+          >
+            <CellText style={styles.glyph} tone="ink" fontFamily={fontFamily}>
+              {String.fromCodePoint(codePoint)}
+            </CellText>
+            <CellText style={styles.code} tone="muted">
+              {formatCodePoint(codePoint)}
+            </CellText>
+          </CellButton>
         ))}
       </View>
     </View>
   );
 });
 
-interface CellProps extends Pick<Props, 'across' | 'fontFamily'> {
-  codePoint: number;
-  onFocus: () => void;
+interface CellButtonProps extends PropsWithChildren<Pick<Props, 'across' | 'focus'>> {
+  cell: number;
+  shownRef: RefObject<Pick<Props, 'row' | 'index'>>;
   /** Given to the grid's one tab stop. */
   ref: Ref<View | null> | undefined;
 }
 
-function Cell({ codePoint, across, fontFamily, onFocus, ref }: CellProps) {
+/** Looks its character up only when used, so that recycling a row changes text and no buttons. */
+const CellButton = memoShell(function CellButton({
+  cell,
+  across,
+  focus,
+  shownRef,
+  ref,
+  children,
+}: CellButtonProps) {
   const [anchorRef, openSheet] = useSheet();
-  const character = String.fromCodePoint(codePoint);
-  const code = formatCodePoint(codePoint);
   useImperativeHandle<View | null, View | null>(ref, () => anchorRef.current, [anchorRef]);
+
+  function openMenu() {
+    const codePoint = shownRef.current.row.codePoints[cell];
+    const content = <CharacterMenu character={String.fromCodePoint(codePoint)} />;
+    openSheet({ title: formatCodePoint(codePoint), content, width: 220 });
+  }
 
   return (
     <Touchable
       ref={anchorRef}
-      testID={`character-${code}`}
+      testID="character"
       aria-haspopup="dialog"
       tabIndex={ref ? 0 : -1}
-      onFocus={onFocus}
-      onPress={() => openSheet({ title: code, content: <CharacterMenu character={character} />, width: 220 })}
+      onFocus={() => focus.settleOn(shownRef.current.index, cell)}
+      onPress={openMenu}
       style={[styles.cell, { width: `${100 / across}%` }]}
     >
-      <CellText style={styles.glyph} tone="ink" fontFamily={fontFamily}>
-        {character}
-      </CellText>
-      <CellText style={styles.code} tone="muted">
-        {code}
-      </CellText>
+      {children}
     </Touchable>
   );
-}
+});
 
 type CellTextProps = PropsWithChildren<{ style: TextStyle; tone: keyof Palette; fontFamily?: string }>;
 
@@ -111,6 +137,6 @@ const styles = StyleSheet.create({
   heading: { height: HEADING_HEIGHT, gap: space.md, paddingHorizontal: space.lg, borderTopWidth: 1 },
   cells: { flexDirection: 'row', paddingHorizontal: space.sm },
   cell: { height: CELL_SIZE, borderRadius: radius.md },
-  glyph: { fontSize: 30, lineHeight: 52, textAlign: 'center' },
-  code: { fontSize: 10, lineHeight: 14, textAlign: 'center' },
+  glyph: { fontSize: 40, lineHeight: 68, textAlign: 'center' },
+  code: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
 });

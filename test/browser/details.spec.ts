@@ -35,15 +35,15 @@ test('a character is found, copied and added to the sample @both-widths', async 
   await expectAccessible(page);
   await page.getByTestId('character-search').fill('u+20ac');
   await expect(page.getByTestId('character-count')).toHaveText('1 character');
-  await page.getByTestId('character-U+20AC').click();
-  expect(await fontsThatDrew(page, '[data-testid="character-U+20AC"] > div')).toMatchObject([
+  await page.getByRole('button', { name: 'U+20AC' }).click();
+  expect(await fontsThatDrew(page, '[data-testid=character] > div')).toMatchObject([
     { postScriptName: 'EBGaramond-Regular' },
   ]);
   await expectAccessible(page);
   await page.getByTestId('character-copy').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('€');
 
-  await page.getByTestId('character-U+20AC').click();
+  await page.getByRole('button', { name: 'U+20AC' }).click();
   await page.getByTestId('character-add').click();
   await expect(page.getByTestId('sample-input')).toHaveValue('Aא€');
 
@@ -53,7 +53,7 @@ test('a character is found, copied and added to the sample @both-widths', async 
 
 test('arrow keys move through the grid @both-widths', async ({ page }) => {
   await openGrid(page, 'garamond');
-  await page.getByTestId('character-U+0021').waitFor();
+  await page.getByRole('button', { name: 'U+0021' }).waitFor();
   await page.getByTestId('character-search').press('Tab');
   const focused = () => page.locator(':focus').boundingBox();
   const start = await focused();
