@@ -1,22 +1,30 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Column } from '@/components/column/Column';
 import { columnWidth } from '@/context/columns/columnWidth';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useSettings } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
-import { TextWhileFocused } from './TextWhileFocused';
+import { LiveWhileSeen } from './LiveWhileSeen';
 
 export const Columns = memo(function Columns({ onScrolled }: { onScrolled: (downward: boolean) => void }) {
   const { line } = useTheme();
   const count = useSettings((settings) => settings.columnCount);
-  const width = columnWidth(useContentWidth(), count);
+  const available = useContentWidth();
+  const width = columnWidth(available, count);
+  const [scrolled, setScrolled] = useState(0);
+  // Phones do not always report the scroll that fewer columns, or a wider window, bring.
+  const start = Math.min(scrolled, count * width - available);
+  const isInView = (column: number) => column * width < start + available && (column + 1) * width > start;
 
   return (
     <ScrollView
       horizontal
-      // The next column may be at its top, with no way to scroll the controls back.
-      onScroll={() => onScrolled(false)}
+      onScroll={({ nativeEvent }) => {
+        setScrolled(nativeEvent.contentOffset.x);
+        // The next column may be at its top, with no way to scroll the controls back.
+        onScrolled(false);
+      }}
       scrollEventThrottle={100}
       snapToInterval={width}
       decelerationRate="fast"
@@ -24,11 +32,11 @@ export const Columns = memo(function Columns({ onScrolled }: { onScrolled: (down
       keyboardShouldPersistTaps="handled"
       style={[styles.columns, { borderColor: line }]}
     >
-      <TextWhileFocused>
-        {Array.from({ length: count }, (_, column) => (
-          <Column key={column} column={column} width={width} onScrolled={onScrolled} />
-        ))}
-      </TextWhileFocused>
+      {Array.from({ length: count }, (_, column) => (
+        <LiveWhileSeen key={column} isInView={isInView(column)}>
+          <Column column={column} width={width} onScrolled={onScrolled} />
+        </LiveWhileSeen>
+      ))}
     </ScrollView>
   );
 });
