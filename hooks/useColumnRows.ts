@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { buildRows } from '@/context/columns/buildRows';
-import { selectEntries } from '@/context/columns/selectEntries';
-import { sortEntries } from '@/context/columns/sortEntries';
+import { listEntries } from '@/context/columns/listEntries';
 import { useChosenLanguages } from './useLanguages';
 import { useCatalog, useColumn, useCoverage, useFavorites, useSettings, useStores } from './useStores';
 
@@ -17,15 +16,10 @@ export function useColumnRows(column: number) {
   // Only a shortlist depends on the stars, so a star leaves other columns alone.
   const starred = useFavorites((favorites) => (query.favoritesOnly ? favorites.starred : null));
 
-  const entries = useMemo(() => {
-    const passing = selectEntries(library, {
-      query,
-      groupByFamily,
-      isStarred: (font) => starred?.has(font.postScriptName) ?? false,
-      writesLanguages: (font) => languages.every((language) => canWrite(font, language)),
-    });
-    return sortEntries(passing, query, library);
-  }, [library, query, groupByFamily, starred, languages, canWrite]);
+  const entries = useMemo(
+    () => listEntries(query, { library, groupByFamily, starred, languages, canWrite }),
+    [query, library, groupByFamily, starred, languages, canWrite],
+  );
 
   return useMemo(() => buildRows(entries, verdicts, tab, expansion), [entries, verdicts, tab, expansion]);
 }

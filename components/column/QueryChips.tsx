@@ -35,7 +35,7 @@ export const QueryChips = memo(function QueryChips({ column }: { column: number 
     <View style={styles.chips}>
       {chips.map(([label, cleared]) => (
         <Chip
-          key={label}
+          key={'languages' in cleared ? label : 'order'}
           small
           look="accent"
           label={label}

@@ -1,6 +1,5 @@
 import type { Family } from '@/context/catalog/family';
 import type { Font } from '@/context/catalog/font';
-import type { Library } from '@/context/catalog/library';
 import { foldQuery } from '@/context/catalog/names';
 import type { ColumnQuery } from './columnsStore';
 
@@ -12,43 +11,37 @@ export interface Entry {
   revealed: readonly Font[];
 }
 
-export interface Selection {
+type Test = (font: Font) => boolean;
+
+interface Selection {
   query: ColumnQuery;
-  groupByFamily: boolean;
-  isStarred: (font: Font) => boolean;
-  writesLanguages: (font: Font) => boolean;
+  isStarred: Test;
+  /** One for each chosen language. */
+  languageTests: readonly Test[];
 }
 
-const NONE: readonly Font[] = [];
-
-/** The entries that pass a column's filters, by name. The text plays no part, so typing never redoes this. */
+/** The entries that pass a column's filters. The text plays no part, so typing never redoes this. */
 export function selectEntries(
-  library: Library,
-  { query: { nameFilter, kinds, favoritesOnly }, groupByFamily, isStarred, writesLanguages }: Selection,
-): Entry[] {
+  candidates: readonly Entry[],
+  { query: { nameFilter, kinds, favoritesOnly }, isStarred, languageTests }: Selection,
+): readonly Entry[] {
   const name = foldQuery(nameFilter);
-  const passesName = (font: Font) => font.searchNames.includes(name);
-  const passesStars = (font: Font) => !favoritesOnly || isStarred(font);
-  const passesTraits = (font: Font) =>
-    (kinds.length === 0 || kinds.some((kind) => font.kinds.includes(kind))) && writesLanguages(font);
+  const hasName: Test = (font) => font.searchNames.includes(name);
+  const hasKind: Test = (font) => kinds.some((kind) => font.kinds.includes(kind));
+  const byRegular = (test: Test) => (entry: Entry) => test(entry.font);
+  const byAnyStyle = (test: Test) => (entry: Entry) => entry.family?.fonts.some(test) ?? test(entry.font);
 
-  if (!groupByFamily) {
-    return library.fonts
-      .filter((font) => passesName(font) && passesStars(font) && passesTraits(font))
-      .map((font) => ({ font, family: null, revealed: NONE }));
+  function withReasons(entry: Entry): Entry {
+    const foundByStyle = !hasName(entry.font);
+    if (!entry.family || (!favoritesOnly && !foundByStyle)) return entry;
+    const isReason: Test = (font) => (favoritesOnly && isStarred(font)) || (foundByStyle && hasName(font));
+    return { ...entry, revealed: entry.family.otherStyles.filter(isReason) };
   }
 
-  function reasonsFor({ regular, otherStyles }: Family): readonly Font[] {
-    const foundByStyle = !passesName(regular);
-    if (!favoritesOnly && !foundByStyle) return NONE;
-    return otherStyles.filter(
-      (font) => (favoritesOnly && isStarred(font)) || (foundByStyle && passesName(font)),
-    );
-  }
-
-  return library.families
-    .filter(
-      ({ fonts, regular }) => fonts.some(passesName) && fonts.some(passesStars) && passesTraits(regular),
-    )
-    .map((family) => ({ font: family.regular, family, revealed: reasonsFor(family) }));
+  let entries = candidates;
+  if (favoritesOnly) entries = entries.filter(byAnyStyle(isStarred));
+  if (name !== '') entries = entries.filter(byAnyStyle(hasName));
+  if (kinds.length > 0) entries = entries.filter(byRegular(hasKind));
+  for (const test of languageTests) entries = entries.filter(byRegular(test));
+  return favoritesOnly || name !== '' ? entries.map(withReasons) : entries;
 }

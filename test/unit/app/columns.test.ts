@@ -1,6 +1,5 @@
 import { buildRows } from '@/context/columns/buildRows';
-import { selectEntries } from '@/context/columns/selectEntries';
-import { sortEntries } from '@/context/columns/sortEntries';
+import { listEntries } from '@/context/columns/listEntries';
 import { libraryOf, record } from '@/test/support/records';
 
 const measured = (weight, shape) => ({ measurements: { weight, shape } });
@@ -22,9 +21,8 @@ function column({
   ...asked
 }) {
   const query = { nameFilter: '', kinds: [], sort: 'name', similarTo: null, ...asked };
-  const isStarred = (font) => starred.includes(font.postScriptName);
-  const entries = selectEntries(library, { query, groupByFamily, isStarred, writesLanguages: () => true });
-  const sorted = sortEntries(entries, query, library);
+  const stars = new Map(starred.map((name) => [name, true]));
+  const sorted = listEntries(query, { library, groupByFamily, starred: stars, languages: [] });
   const { rows, counts } = buildRows(sorted, verdicts, tab, { all: false, exceptFamilies: [], ...expansion });
   return { counts, names: rows.map(({ font, isStyle }) => (isStyle ? `> ${font.style}` : font.displayName)) };
 }
@@ -43,6 +41,8 @@ test.each([
   [{ favoritesOnly: true, starred: ['CaféSans-Bold'], groupByFamily: false }, ['Café Sans Bold']],
   [{ sort: 'weight' }, ['Łódź Serif', 'Mono', 'Café Sans', 'Hei']],
   [{ sort: 'weight', reversed: true }, ['Café Sans', 'Mono', 'Łódź Serif', 'Hei']],
+  [{ sort: 'weight', nameFilter: 's' }, ['Łódź Serif', 'Café Sans']],
+  [{ sort: 'weight', groupByFamily: false }, ['Łódź Serif', 'Mono', 'Café Sans', 'Café Sans Bold', 'Hei']],
   [{ similarTo: 'Mono-Regular' }, ['Mono', 'Łódź Serif', 'Café Sans', 'Hei']],
   [{ similarTo: 'Uninstalled' }, ['Café Sans', 'Hei', 'Łódź Serif', 'Mono']],
 ])('%j lists %j', (query, names) => {
