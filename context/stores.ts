@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { SAMPLE_MAX_CHARACTERS } from '@/constants/limits';
 import type { FontServices } from '@/modules/font-catalog/types';
 import { createCatalogStore } from './catalog/catalogStore';
@@ -7,6 +8,8 @@ import { createCoverageStore } from './coverage/coverageStore';
 import { createFavoritesStore } from './favorites/favoritesStore';
 import { createLanguageStore } from './languages/languageStore';
 import { createDraftStore } from './sample/draftStore';
+import { createHeldSizeStore } from './sample/heldSizeStore';
+import { createMeasureOnce } from './sample/measureOnce';
 import { createPaintQueue } from './sample/paintQueue';
 import { createRecentsStore } from './sample/recentsStore';
 import { createSettingsStore } from './settings/settingsStore';
@@ -26,7 +29,9 @@ export function createStores(services: FontServices) {
   const columns = createColumnsStore(recovery);
   const favorites = createFavoritesStore(recovery);
   const recents = createRecentsStore(recovery);
-  const faces = createFontCache((postScriptName) => platform.loadFace(postScriptName));
+  const faces = createFontCache((postScriptName) =>
+    platform.loadFace(postScriptName, { size: settings.getState().sizePt }),
+  );
   const details = createFontCache((postScriptName) => platform.readDetails(postScriptName));
   const catalog = createCatalogStore(services, () => {
     faces.clear();
@@ -49,9 +54,11 @@ export function createStores(services: FontServices) {
     ),
     faces,
     details,
+    heldSizes: createHeldSizeStore(settings, columns, Platform.OS === 'web'),
+    measureOnce: createMeasureOnce(platform),
     // A browser blocks for milliseconds to find one face among thousands.
-    faceQueue: createPaintQueue({ busyMs: 4, quietMs: 40 }),
-    textQueue: createPaintQueue({ busyMs: 0, quietMs: 0 }),
+    faceQueue: createPaintQueue({ batchMs: 60 }),
+    textQueue: createPaintQueue({ batchMs: 0 }),
     sheets: createSheetStore(),
 
     /** Reads everything that the first screen depends on. */

@@ -1,20 +1,25 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import type { Font } from '@/context/catalog/font';
-import type { FontCache } from '@/context/catalog/fontCache';
-import { useLoaded, type Schedule } from './useLoaded';
+import { useLoaded } from './useLoaded';
 import { useStores } from './useStores';
 
-function useCached<T>(cache: FontCache<T>, font: Font, schedule?: Schedule) {
-  const load = useCallback(() => cache.load(font), [cache, font]);
-  return useLoaded(load, cache.peek(font), schedule);
-}
-
-export function useFace(font: Font) {
+export function useFace(font: Font, waitsTurn = false) {
   const { faces, faceQueue } = useStores();
-  return useCached(faces, font, faceQueue);
+  const load = useCallback(() => faces.load(font), [faces, font]);
+  return useLoaded(load, waitsTurn ? undefined : faces.peek(font), faceQueue);
 }
 
-export const useDetails = (font: Font) => useCached(useStores().details, font);
+/** For a sample too heavy to share a frame: each font that a list hands it later waits its turn, loaded or not. */
+export function useFaceInTurn(font: Font) {
+  const [first] = useState(font.postScriptName);
+  return useFace(font, font.postScriptName !== first);
+}
+
+export function useDetails(font: Font) {
+  const { details } = useStores();
+  const load = useCallback(() => details.load(font), [details, font]);
+  return useLoaded(load, details.peek(font));
+}
 
 /** The font's own measurements where they must be exact. Otherwise, and meanwhile, its family's serve. */
 export function useMeasurements(font: Font, mustBeExact: boolean) {

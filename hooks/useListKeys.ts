@@ -1,42 +1,45 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useState, type KeyboardEvent, type RefObject } from 'react';
+import { useEffect, type KeyboardEvent, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
-import { createRowFocus, type RowFocus } from '@/context/columns/rowFocus';
+import type { RowFocus } from '@/context/columns/rowFocus';
 
 /** Arrow, page, Home and End keys for a virtualized list. */
-export function useListKeys(listRef: RefObject<LegendListRef | null>) {
-  const [focus] = useState(createRowFocus);
-
+export function useListKeys(
+  listRef: RefObject<LegendListRef | null>,
+  focus: RowFocus,
+  rowCount: number,
+  reveal: (index: number) => void,
+) {
   function onKeyDown(event: KeyboardEvent) {
-    const list = listRef.current;
+    const list = listRef.current?.getState();
     if (!list) return;
-    const { start, end, data } = list.getState();
-    const page = Math.max(1, end - start);
+    const page = Math.max(1, list.end - list.start);
     const steps: Record<string, number | undefined> = {
       ArrowDown: 1,
       ArrowUp: -1,
       PageDown: page,
       PageUp: -page,
-      End: data.length,
-      Home: -data.length,
+      End: rowCount,
+      Home: -rowCount,
     };
     const step = steps[event.key];
     if (step === undefined) return;
     event.preventDefault();
-    const index = Math.max(0, Math.min(data.length - 1, focus.getState().index + step));
+    const index = Math.max(0, Math.min(rowCount - 1, focus.getState().index + step));
     focus.moveTo(index);
-    list.scrollIndexIntoView({ index, animated: false });
+    reveal(index);
   }
 
-  function keepTabStopInView() {
-    const list = listRef.current?.getState();
+  function keepTabStopInView({ index: firstInView }: { index: number }) {
     const { index, isWanted } = focus.getState();
-    if (list && !isWanted && (index < list.start || index > list.end))
-      focus.settleOn(Math.max(0, list.start));
+    // Asking the list in the middle of an update forces a layout, so that comes last.
+    if (isWanted || index === firstInView) return;
+    if (index < firstInView || index > (listRef.current?.getState().end ?? index))
+      focus.settleOn(firstInView);
   }
 
-  return { focus, onKeyDown, keepTabStopInView };
+  return { onKeyDown, keepTabStopInView };
 }
 
 /** Says whether this row is the list's tab stop, and takes the focus when the keys send it here. */

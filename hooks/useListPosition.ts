@@ -1,8 +1,7 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { placeAfterLeaving, rowKey, type Row } from '@/context/columns/buildRows';
-import { useColumn, useStores } from './useStores';
-import { useTopOnChange } from './useTopOnChange';
+import { useStores } from './useStores';
 
 const SETTLED_AFTER_MS = 200;
 /** How far the user scrolls one way before the controls fold or return. */
@@ -41,11 +40,6 @@ export function useListPosition(
     const index = start > 0 ? placeAfterLeaving(before, start, end, rows) : null;
     if (index !== null) listRef.current?.scrollToIndex({ index, animated: false });
   }, [listRef, rows]);
-
-  useTopOnChange(
-    listRef,
-    useColumn(column, ({ query, tab }) => JSON.stringify([query, tab])),
-  );
 
   function settle() {
     gestureFrom.current = null;

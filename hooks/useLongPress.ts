@@ -1,17 +1,13 @@
-import { useLayoutEffect, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
-import { swallowEndingClick } from './swallowEndingClick';
+import { createContext, useContext } from 'react';
+import type { ViewProps } from 'react-native';
 
-/** One gesture for the life of a recycled row: attaching a new one on every scroll step is slow. */
-export function useLongPress(holdMs: number, onHold: (x: number, y: number) => void) {
-  const [gesture] = useState(() => Gesture.LongPress().minDuration(holdMs).runOnJS(true));
+/** Hears where in the window the press is. */
+export type OnHold = (x: number, y: number) => void;
 
-  useLayoutEffect(() => {
-    gesture.onStart(({ absoluteX, absoluteY }) => {
-      swallowEndingClick();
-      onHold(absoluteX, absoluteY);
-    });
-  });
+export const ClaimPressContext = createContext<(onHold: OnHold | null) => false>(() => false);
 
-  return gesture;
+/** Props for a view inside a `LongPressArea`. Of the views under a press, the innermost hears of it. */
+export function useLongPress(onHold: OnHold): Pick<ViewProps, 'onStartShouldSetResponderCapture'> {
+  const claim = useContext(ClaimPressContext);
+  return { onStartShouldSetResponderCapture: () => claim(onHold) };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import type { Font } from '@/context/catalog/font';
 import type { SampleText } from '@/context/coverage/fontSample';
 import { useCoverage, useStores } from './useStores';
 
@@ -6,17 +7,21 @@ import { useCoverage, useStores } from './useStores';
 const MANY_GLYPHS = 150;
 
 /**
- * The current text. One of very many glyphs, such as a page of Chinese, reaches one sample a frame: until
- * its turn a sample keeps the text that it had, or has none.
+ * The current text. A wrapped one of very many glyphs, such as a page of Chinese, reaches one sample a
+ * frame: until its turn a sample keeps the paragraph that it had in this font, or has none.
  */
-export function usePacedText(): SampleText | null {
+export function usePacedText({ postScriptName }: Font, wrap: boolean): SampleText | null {
   const { textQueue } = useStores();
   const text = useCoverage((coverage) => coverage.text);
-  const isCheap = text.codePoints.length <= MANY_GLYPHS;
-  const [shown, setShown] = useState(isCheap ? text : null);
-  if (isCheap && shown !== text) setShown(text);
+  const awaited = wrap && text.codePoints.length > MANY_GLYPHS ? text : null;
+  const [paragraph, setParagraph] = useState<{ text: SampleText; postScriptName: string }>();
+  const kept = paragraph?.postScriptName === postScriptName ? paragraph.text : null;
+  if (wrap && !awaited && kept !== text) setParagraph({ text, postScriptName });
 
-  useEffect(() => (isCheap ? undefined : textQueue(() => setShown(text))), [isCheap, text, textQueue]);
+  useEffect(
+    () => (awaited ? textQueue(() => setParagraph({ text: awaited, postScriptName })) : undefined),
+    [awaited, postScriptName, textQueue],
+  );
 
-  return shown;
+  return awaited ? kept : text;
 }

@@ -6,14 +6,14 @@ import type { Face } from '@/modules/font-catalog/types';
 import { useStores } from './useStores';
 
 export function useSampleLayout(font: Font, { fontFamily }: Face, text: SampleText, frame: SampleFrame) {
-  const { platform } = useStores();
+  const { measureOnce } = useStores();
   const { size, width, wrap, maxLines, lineHeight } = frame;
 
   return useMemo(
     () =>
       layOutInFrame(font, text, { size, width, wrap, maxLines, lineHeight }, (line) =>
-        platform.measure(fontFamily, line),
+        measureOnce(text, fontFamily, line),
       ),
-    [font, text, size, width, wrap, maxLines, lineHeight, platform, fontFamily],
+    [font, text, size, width, wrap, maxLines, lineHeight, measureOnce, fontFamily],
   );
 }

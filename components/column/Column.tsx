@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SampleSurface } from '@/components/sample/SampleSurface';
 import { layout } from '@/components/ui/layout';
@@ -20,6 +20,8 @@ export const Column = memo(function Column({ column, width, onScrolled }: Props)
   const { surface, line } = useTheme();
   const { rows, counts } = useColumnRows(column);
   const place = useMemo(() => ({ column, width }), [column, width]);
+  // The change that fills an empty column has enough to do in the others.
+  const isListDue = useDeferredValue(rows.length > 0);
 
   return (
     <View
@@ -37,7 +39,7 @@ export const Column = memo(function Column({ column, width, onScrolled }: Props)
       <ColumnTabs column={column} rendered={counts.rendered} missing={counts.missing} />
       {rows.length > 0 ? (
         <SampleSurface style={layout.fill}>
-          <RowList rows={rows} place={place} onScrolled={onScrolled} />
+          {isListDue && <RowList rows={rows} place={place} onScrolled={onScrolled} />}
         </SampleSurface>
       ) : (
         <EmptyColumn column={column} counts={counts} />

@@ -2,10 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { Chip } from '@/components/ui/Chip';
-import { LongPressArea } from '@/components/ui/LongPressArea';
 import type { Family } from '@/context/catalog/family';
 import { isExpanded } from '@/context/columns/columnsStore';
 import { counted } from '@/context/wording';
+import { useLongPress } from '@/hooks/useLongPress';
 import { useColumn, useStores } from '@/hooks/useStores';
 
 interface Props {
@@ -14,26 +14,23 @@ interface Props {
   tabIndex: 0 | -1;
 }
 
-/** Shorter than the row's own long press, which it must win. */
-const HOLD_MS = 380;
-
 export const ExpandButton = memo(function ExpandButton({ family, column, tabIndex }: Props) {
   const { columns } = useStores();
   const expanded = useColumn(column, ({ expansion }) => isExpanded(expansion, family.name));
+  const longPress = useLongPress(() => columns.expandAll(column, true));
 
   return (
-    <LongPressArea holdMs={HOLD_MS} onHold={() => columns.expandAll(column, true)}>
-      <Chip
-        small
-        look="quiet"
-        label={`+${family.otherStyles.length}`}
-        icon={expanded ? ChevronDown : ChevronRight}
-        testID="expand"
-        aria-label={`${counted(family.otherStyles.length, 'other style')} of ${family.name}`}
-        aria-expanded={expanded}
-        tabIndex={tabIndex}
-        onPress={() => columns.expandFamily(column, family.name, !expanded)}
-      />
-    </LongPressArea>
+    <Chip
+      small
+      look="quiet"
+      label={`+${family.otherStyles.length}`}
+      icon={expanded ? ChevronDown : ChevronRight}
+      testID="expand"
+      aria-label={`${counted(family.otherStyles.length, 'other style')} of ${family.name}`}
+      aria-expanded={expanded}
+      tabIndex={tabIndex}
+      onPress={() => columns.expandFamily(column, family.name, !expanded)}
+      {...longPress}
+    />
   );
 });

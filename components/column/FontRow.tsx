@@ -1,21 +1,20 @@
 import { memo, useState, type KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FontSample } from '@/components/sample/FontSample';
 import { SampleNote } from '@/components/sample/SampleNote';
 import { FontActions } from '@/components/sheets/FontActions';
-import { LongPressArea } from '@/components/ui/LongPressArea';
 import { space } from '@/constants/theme';
-import type { Font } from '@/context/catalog/font';
 import type { Row } from '@/context/columns/buildRows';
 import type { RowFocus } from '@/context/columns/rowFocus';
 import type { RowPlace } from '@/hooks/useFontActions';
 import { useRowFocus } from '@/hooks/useListKeys';
+import { useLongPress } from '@/hooks/useLongPress';
 import { useSheet } from '@/hooks/useSheet';
 import { letterOf } from '@/hooks/useShortcut';
 import { useStars } from '@/hooks/useStars';
-import { useSettings, useStores } from '@/hooks/useStores';
+import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { RowHeader } from './RowHeader';
+import { RowSample } from './RowSample';
 
 interface Props extends Row {
   index: number;
@@ -24,7 +23,6 @@ interface Props extends Row {
 }
 
 const STYLE_INDENT = space.lg;
-const HOLD_MS = 450;
 
 export const FontRow = memo(function FontRow({ font, family, isStyle, index, place, focus }: Props) {
   const { sheets, columns } = useStores();
@@ -38,6 +36,7 @@ export const FontRow = memo(function FontRow({ font, family, isStyle, index, pla
   const actions = { title: font.displayName, content: <FontActions font={font} place={place} /> };
   const openActions = () => openSheet(actions);
   const openActionsAt = (x: number, y: number) => sheets.open(actions, { x, y, width: 0, height: 0 });
+  const longPress = useLongPress(openActionsAt);
 
   function onKeyDown(event: KeyboardEvent) {
     if (event.ctrlKey || event.metaKey || event.altKey || event.repeat) return;
@@ -50,54 +49,47 @@ export const FontRow = memo(function FontRow({ font, family, isStyle, index, pla
   }
 
   return (
-    <LongPressArea holdMs={HOLD_MS} onHold={openActionsAt}>
-      <View
-        ref={rowRef}
-        collapsable={false}
-        testID={`row-${font.postScriptName}`}
-        role="listitem"
-        aria-label={font.displayName}
-        aria-keyshortcuts="S Enter"
+    <View
+      ref={rowRef}
+      collapsable={false}
+      testID={`row-${font.postScriptName}`}
+      role="listitem"
+      aria-label={font.displayName}
+      aria-keyshortcuts="S Enter"
+      tabIndex={tabIndex}
+      onKeyDown={onKeyDown}
+      onFocus={() => {
+        setHasFocus(true);
+        focus.settleOn(index);
+      }}
+      onBlur={() => setHasFocus(false)}
+      // Not on entering, which a scroll does to every row that passes under a resting pointer.
+      onPointerMove={({ nativeEvent }) => setHovered(nativeEvent.pointerType !== 'touch')}
+      onPointerLeave={() => setHovered(false)}
+      onContextMenu={(event) => {
+        event.preventDefault();
+        openActionsAt(event.clientX, event.clientY);
+      }}
+      {...longPress}
+      style={[styles.row, isStyle && styles.style, { borderColor: line }]}
+    >
+      <RowHeader
+        font={font}
+        family={family}
+        isStyle={isStyle}
+        column={place.column}
         tabIndex={tabIndex}
-        onKeyDown={onKeyDown}
-        onFocus={() => {
-          setHasFocus(true);
-          focus.settleOn(index);
+        showsActionsButton={isHovered || hasFocus}
+        onOpenActions={() => {
+          // The button goes when the pointer leaves, so the menu returns the focus to the row.
+          rowRef.current?.focus();
+          openActions();
         }}
-        onBlur={() => setHasFocus(false)}
-        onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType !== 'touch')}
-        onPointerLeave={() => setHovered(false)}
-        onContextMenu={(event) => {
-          event.preventDefault();
-          openActionsAt(event.clientX, event.clientY);
-        }}
-        style={[styles.row, isStyle && styles.style, { borderColor: line }]}
-      >
-        <RowHeader
-          font={font}
-          family={family}
-          isStyle={isStyle}
-          column={place.column}
-          tabIndex={tabIndex}
-          showsActionsButton={isHovered || hasFocus}
-          onOpenActions={() => {
-            // The button goes when the pointer leaves, so the menu returns the focus to the row.
-            rowRef.current?.focus();
-            openActions();
-          }}
-        />
-        <RowSample font={font} width={place.width - (isStyle ? STYLE_INDENT : 0)} />
-        <SampleNote font={font} otherStyles={family?.otherStyles} />
-      </View>
-    </LongPressArea>
+      />
+      <RowSample font={font} column={place.column} width={place.width - (isStyle ? STYLE_INDENT : 0)} />
+      <SampleNote font={font} otherStyles={family?.otherStyles} />
+    </View>
   );
-});
-
-/** Reads the size itself, so that dragging it redraws samples and nothing else. */
-const RowSample = memo(function RowSample({ font, width }: { font: Font; width: number }) {
-  const size = useSettings((settings) => settings.sizePt);
-  const wrap = useSettings((settings) => settings.wrap);
-  return <FontSample font={font} size={size} wrap={wrap} width={width} />;
 });
 
 const STYLE_RULE = 3;

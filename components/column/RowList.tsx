@@ -1,14 +1,13 @@
-import { LegendList, type LegendListRef, type LegendListRenderItemProps } from '@legendapp/list/react-native';
-import { memo, useCallback, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import type { LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native';
+import { memo, useCallback, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { keyboardManners } from '@/components/ui/keyboardManners';
-import { layout } from '@/components/ui/layout';
+import { LongList } from '@/components/ui/LongList';
+import { LongPressArea } from '@/components/ui/LongPressArea';
 import { rowKey, type Row } from '@/context/columns/buildRows';
+import { createRowFocus } from '@/context/columns/rowFocus';
 import type { RowPlace } from '@/hooks/useFontActions';
-import { useListKeys } from '@/hooks/useListKeys';
 import { useListPosition } from '@/hooks/useListPosition';
-import { useListStyle } from '@/hooks/useListStyle';
+import { useColumn } from '@/hooks/useStores';
 import { FontRow } from './FontRow';
 
 interface Props {
@@ -18,19 +17,14 @@ interface Props {
 }
 
 const ROW_HEIGHT = 97;
-/** Rows beyond the edge cost each keystroke as much as those in view. A phone's fling needs more of them. */
-const DRAW_DISTANCE = Platform.OS === 'web' ? ROW_HEIGHT / 2 : ROW_HEIGHT * 2;
 
 const isSameRow = (a: Row, b: Row) => a.font === b.font && a.family === b.family && a.isStyle === b.isStyle;
-
-/** A row is recycled as one with the same buttons, since mounting them is most of its cost. */
-const rowType = ({ family }: Row) => (family?.otherStyles.length ? 'expandable' : 'single');
 
 export const RowList = memo(function RowList({ rows, place, onScrolled }: Props) {
   const listRef = useRef<LegendListRef>(null);
   const position = useListPosition(place.column, listRef, rows, onScrolled);
-  const { focus, onKeyDown, keepTabStopInView } = useListKeys(listRef);
-  const listStyle = useListStyle();
+  const [focus] = useState(createRowFocus);
+  const question = useColumn(place.column, ({ query, tab }) => JSON.stringify([query, tab]));
   const { bottom } = useSafeAreaInsets();
 
   const renderItem = useCallback(
@@ -48,26 +42,23 @@ export const RowList = memo(function RowList({ rows, place, onScrolled }: Props)
   );
 
   return (
-    <View onKeyDown={onKeyDown} style={layout.fill}>
-      <LegendList
-        ref={listRef}
+    <LongPressArea>
+      <LongList
+        listRef={listRef}
+        focus={focus}
+        question={question}
         role="list"
         aria-label="Fonts"
         data={rows}
         extraData={place}
         keyExtractor={rowKey}
         itemsAreEqual={isSameRow}
-        getItemType={rowType}
         renderItem={renderItem}
-        recycleItems
         estimatedItemSize={ROW_HEIGHT}
-        drawDistance={DRAW_DISTANCE}
-        onFirstVisibleItemChanged={keepTabStopInView}
-        {...keyboardManners}
-        contentContainerStyle={{ paddingBottom: bottom }}
-        style={listStyle}
+
+        paddingBottom={bottom}
         {...position}
       />
-    </View>
+    </LongPressArea>
   );
 });

@@ -8,7 +8,7 @@ import {
 } from '@/context/compare/comparison';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useListStyle } from '@/hooks/useListStyle';
-import { TextBlock } from './CandidateBlock';
+import { TextBlock } from './TextBlock';
 
 interface Props {
   candidates: readonly Candidate[];

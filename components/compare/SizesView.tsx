@@ -6,7 +6,7 @@ import type { Candidate, Match } from '@/context/compare/comparison';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useListStyle } from '@/hooks/useListStyle';
 import { useTheme } from '@/hooks/useTheme';
-import { WaterfallBlock } from './CandidateBlock';
+import { WaterfallBlock } from './WaterfallBlock';
 
 export function SizesView({ candidates, match }: { candidates: readonly Candidate[]; match: Match }) {
   const { line } = useTheme();

@@ -1,22 +1,20 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { LegendListRef } from '@legendapp/list/react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Label } from '@/components/ui/Label';
-import { keyboardManners } from '@/components/ui/keyboardManners';
 import { layout } from '@/components/ui/layout';
+import { LongList } from '@/components/ui/LongList';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import type { Font } from '@/context/catalog/font';
+import { createRowFocus } from '@/context/columns/rowFocus';
 import { groupByBlock, searchBlocks, toGridRows } from '@/context/details/characterGrid';
 import { counted } from '@/context/wording';
 import { useFace } from '@/hooks/useFontData';
-import { useListKeys } from '@/hooks/useListKeys';
-import { useListStyle } from '@/hooks/useListStyle';
 import { useTheme } from '@/hooks/useTheme';
-import { useTopOnChange } from '@/hooks/useTopOnChange';
 import type { FontDetails } from '@/modules/font-catalog/types';
 import { CELL_SIZE, CharacterRow, rowHeight } from './CharacterRow';
 
@@ -32,9 +30,7 @@ export function CharacterGrid({ font, details, width, style }: Props) {
   const face = useFace(font);
   const [typed, setTyped] = useState('');
   const listRef = useRef<LegendListRef>(null);
-  const { focus, onKeyDown, keepTabStopInView } = useListKeys(listRef);
-  useTopOnChange(listRef, typed);
-  const listStyle = useListStyle();
+  const [focus] = useState(createRowFocus);
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
 
   const across = Math.floor(width / CELL_SIZE);
@@ -72,9 +68,11 @@ export function CharacterGrid({ font, details, width, style }: Props) {
         />
       ) : (
         face !== 'loading' && (
-          <View testID="character-grid" onKeyDown={onKeyDown} style={layout.fill}>
-            <LegendList
-              ref={listRef}
+          <View testID="character-grid" style={layout.fill}>
+            <LongList
+              listRef={listRef}
+              focus={focus}
+              question={typed}
               data={rows}
               extraData={rows}
               keyExtractor={({ codePoints, block }) => `${codePoints[0]} ${block?.name}`}
@@ -88,13 +86,9 @@ export function CharacterGrid({ font, details, width, style }: Props) {
                   focus={focus}
                 />
               )}
-              recycleItems
               estimatedItemSize={CELL_SIZE}
-              drawDistance={CELL_SIZE}
-              onFirstVisibleItemChanged={keepTabStopInView}
-              {...keyboardManners}
-              contentContainerStyle={{ paddingBottom }}
-              style={listStyle}
+
+              paddingBottom={paddingBottom}
             />
           </View>
         )

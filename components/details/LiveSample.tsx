@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { WrappedSample } from '@/components/sample/FaceSample';
 import { FontSample } from '@/components/sample/FontSample';
 import { SampleNote } from '@/components/sample/SampleNote';
 import { SampleSurface } from '@/components/sample/SampleSurface';
@@ -8,6 +7,7 @@ import { LabelledSlider } from '@/components/ui/LabelledSlider';
 import { Divider } from '@/components/ui/MenuItem';
 import { space } from '@/constants/theme';
 import type { Font } from '@/context/catalog/font';
+import { useFace } from '@/hooks/useFontData';
 import { useLatestResult } from '@/hooks/useLatestResult';
 import { useStores } from '@/hooks/useStores';
 import type { AxisValues, VariationAxis } from '@/modules/font-catalog/types';
@@ -32,13 +32,13 @@ export function LiveSample({
   const { postScriptName } = font;
   const [moved, setMoved] = useState<AxisValues | null>(null);
   const values = moved ?? Object.fromEntries(axes.map(({ tag, value }) => [tag, value]));
-  const face = useLatestResult(
+  const face = useFace(font);
+  const varied = useLatestResult(
     useCallback(
-      async () => moved && platform.loadFace(postScriptName, moved),
+      async () => moved && platform.loadFace(postScriptName, { axes: moved }),
       [platform, postScriptName, moved],
     ),
   );
-  const VariedSample = face?.imageOnly ? DrawnSample : WrappedSample;
   const frame = { size: SIZE, width, wrap: true, maxLines: MAX_LINES };
   const movable = axes.filter(({ min, max }) => min < max);
 
@@ -60,10 +60,10 @@ export function LiveSample({
       ))}
       {movable.length > 0 && <Divider />}
       <SampleSurface style={styles.sample}>
-        {face ? (
-          <VariedSample font={font} face={face} frame={frame} testID="live-sample" />
+        {varied?.imageOnly ? (
+          <DrawnSample font={font} face={varied} frame={frame} />
         ) : (
-          <FontSample font={font} {...frame} testID="live-sample" />
+          <FontSample font={font} face={varied ?? face} {...frame} testID="live-sample" />
         )}
         <SampleNote font={font} />
       </SampleSurface>

@@ -1,66 +1,55 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { space } from '@/constants/theme';
+import { useState } from 'react';
 import type { Font } from '@/context/catalog/font';
 import type { SampleText } from '@/context/coverage/fontSample';
-import type { SampleFrame } from '@/context/sample/sampleLayout';
-import { usePacedText } from '@/hooks/usePacedText';
+import { heightOfLines, type SampleFrame } from '@/context/sample/sampleLayout';
 import { useSampleLayout } from '@/hooks/useSampleLayout';
-import { useCoverage, useStores } from '@/hooks/useStores';
+import { useStores } from '@/hooks/useStores';
 import type { Face } from '@/modules/font-catalog/types';
+import { Fold } from './Fold';
 import { SampleRuns } from './SampleRuns';
 
 interface Props {
   font: Font;
   face: Face;
+  text: SampleText;
   frame: SampleFrame;
   testID: string;
 }
 
 const ELLIPSIS = [0x2026];
 
-export function LineSample({ font, face, frame, testID }: Props) {
-  const text = useCoverage((coverage) => coverage.text);
-  const layout = useSampleLayout(font, face, text, frame);
-  // An ellipsis borrowed from another font would pass as this one's.
-  const hasEllipsis = useStores().catalog.coverage(font.postScriptName, ELLIPSIS).length === 0;
-  return <SampleRuns testID={testID} face={face} layout={layout} cut={hasEllipsis ? 'tail' : 'clip'} />;
-}
+/** A text in a face that is ready: one cut line, or a paragraph that folds when it is long. */
+export function FaceSample({ font, face, text, frame, testID }: Props) {
+  const { catalog } = useStores();
+  // By name, since a list hands this row to other fonts.
+  const [unfolded, setUnfolded] = useState<string | null>(null);
+  const isUnfolded = unfolded === font.postScriptName;
+  const layout = useSampleLayout(font, face, text, isUnfolded ? { ...frame, maxLines: Infinity } : frame);
 
-export function WrappedSample({ placeholder, ...props }: Props & { placeholder?: ReactNode }) {
-  const text = usePacedText();
-  return text ? <Paragraph text={text} {...props} /> : placeholder;
-}
+  if (!frame.wrap) {
+    // An ellipsis borrowed from another font would pass as this one's.
+    const hasEllipsis = catalog.coverage(font.postScriptName, ELLIPSIS).length === 0;
+    return (
+      <SampleRuns
+        testID={testID}
+        face={face}
+        layout={layout}
+        cut={hasEllipsis ? 'tail' : 'clip'}
+        heldSize={frame.heldSize}
+      />
+    );
+  }
 
-function Paragraph({ font, face, text, frame, testID }: Props & { text: SampleText }) {
-  const [isWhole, setWhole] = useState(false);
-  const [height, setHeight] = useState(0);
-  const layout = useSampleLayout(font, face, text, isWhole ? { ...frame, maxLines: Infinity } : frame);
-  const cappedHeight = layout.above + (frame.maxLines - 1) * layout.lineHeight + layout.below;
-  const isLong = height > cappedHeight + layout.lineHeight / 2;
-
+  const paragraph = <SampleRuns testID={testID} face={face} layout={layout} />;
+  if (layout.mostLines <= frame.maxLines) return paragraph;
   return (
-    <>
-      <View style={!isWhole && [styles.capped, { maxHeight: cappedHeight }]}>
-        <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-          <SampleRuns testID={testID} face={face} layout={layout} />
-        </View>
-      </View>
-      {isLong && (
-        <Chip
-          small
-          look="accent"
-          label={isWhole ? 'Show less' : 'Show all'}
-          onPress={() => setWhole(!isWhole)}
-          style={styles.showAll}
-        />
-      )}
-    </>
+    <Fold
+      foldedHeight={heightOfLines(layout, frame.maxLines)}
+      tolerance={layout.lineHeight / 2}
+      isOpen={isUnfolded}
+      onToggle={() => setUnfolded(isUnfolded ? null : font.postScriptName)}
+    >
+      {paragraph}
+    </Fold>
   );
 }
-
-const styles = StyleSheet.create({
-  capped: { overflow: 'hidden' },
-  showAll: { alignSelf: 'flex-start', marginLeft: space.lg },
-});

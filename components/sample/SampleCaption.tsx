@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { layout } from '@/components/ui/layout';
 import { memoShell } from '@/components/ui/memoShell';
@@ -16,47 +16,43 @@ interface Props extends PropsWithChildren {
 
 const SPOKEN_ACTIONS = [{ name: 'longpress', label: 'Font actions' }];
 
-const Box = memoShell((props: ViewProps) => <View {...props} />);
-
 /** The line above a sample. */
 export function SampleCaption({ name, beside, onOpenActions, children }: Props) {
   return (
-    <Box style={styles.caption}>
-      <Box style={styles.start}>
-        <Label
-          variant="caption"
-          tone="muted"
-          numberOfLines={2}
-          accessibilityActions={onOpenActions && SPOKEN_ACTIONS}
-          onAccessibilityAction={onOpenActions}
-          style={layout.shrink}
-        >
-          {name}
-        </Label>
-        {beside}
-      </Box>
+    <Line>
+      <Label
+        variant="caption"
+        tone="muted"
+        numberOfLines={2}
+        accessibilityActions={onOpenActions && SPOKEN_ACTIONS}
+        onAccessibilityAction={onOpenActions}
+        style={[layout.shrink, styles.name]}
+      >
+        {name}
+      </Label>
+      {beside}
+      {gap}
       {children}
-    </Box>
+    </Line>
   );
 }
 
+const Line = memoShell(({ children }: PropsWithChildren) => <View style={styles.line}>{children}</View>);
+
 const styles = StyleSheet.create({
   // Its touch targets reach a little over the sample's empty top.
-  caption: {
+  line: {
     zIndex: 1,
     pointerEvents: 'box-none',
     flexDirection: 'row',
+    alignItems: 'center',
     minHeight: TOUCH_TARGET,
     marginBottom: -6,
     paddingLeft: SAMPLE_GUTTER,
     paddingRight: space.xs,
   },
-  start: {
-    pointerEvents: 'box-none',
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingRight: space.xs,
-  },
+  name: { marginRight: space.sm },
+  gap: { flexGrow: 1, width: space.xs },
 });
+
+const gap = <View style={styles.gap} />;

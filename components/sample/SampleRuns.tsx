@@ -1,7 +1,8 @@
 import { memo, type PropsWithChildren } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { memoShell } from '@/components/ui/memoShell';
-import { textBox, type SampleLayout } from '@/context/sample/sampleLayout';
+import type { SampleLayout } from '@/context/sample/sampleLayout';
+import { scaledFrom, textBox } from '@/context/sample/textBox';
 import { useTheme } from '@/hooks/useTheme';
 import type { Face } from '@/modules/font-catalog/types';
 
@@ -10,13 +11,15 @@ interface Props extends Pick<TextProps, 'testID'> {
   layout: SampleLayout;
   /** How a single line ends when it is too long. Without it, the text wraps. */
   cut?: 'tail' | 'clip';
+  heldSize?: number;
   color?: string;
 }
 
 /** Draws every sample. What the font lacks is a marked run in system type, never a silent fallback. */
-export function SampleRuns({ face, layout, cut, color, testID }: Props) {
+export function SampleRuns({ face, layout, cut, heldSize, color, testID }: Props) {
   const { runs, rightToLeft } = layout.sample;
   const { sampleInk } = useTheme();
+  const box = textBox(layout, face);
   return (
     <SampleBox
       testID={testID}
@@ -24,7 +27,7 @@ export function SampleRuns({ face, layout, cut, color, testID }: Props) {
       rightToLeft={rightToLeft}
       fontFamily={face.fontFamily}
       color={color ?? sampleInk}
-      {...textBox(layout, face)}
+      {...(heldSize ? scaledFrom(heldSize, box) : box)}
     >
       {runs.map(({ text, lacking }, index) => (lacking ? <LackingRun key={index} text={text} /> : text))}
     </SampleBox>

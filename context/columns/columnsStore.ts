@@ -68,3 +68,5 @@ export function createColumnsStore(recovery: StorageRecovery) {
     },
   };
 }
+
+export type ColumnsStore = ReturnType<typeof createColumnsStore>;

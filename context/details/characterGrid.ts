@@ -19,13 +19,14 @@ const BLOCK_QUERY_MIN_LENGTH = 3;
 
 export function groupByBlock(ranges: FontDetails['characterRanges']): CharacterBlock[] {
   const blocks: CharacterBlock[] = [];
+  let block: CharacterBlock | undefined;
   let index = 0;
   for (const [first, last] of ranges) {
     for (let codePoint = first; codePoint <= last; codePoint++) {
       while (UNICODE_BLOCKS[index][1] < codePoint) index++;
       const name = UNICODE_BLOCKS[index][0] <= codePoint ? UNICODE_BLOCKS[index][2] : NO_BLOCK;
-      if (blocks.at(-1)?.name !== name) blocks.push({ name, codePoints: [] });
-      blocks[blocks.length - 1].codePoints.push(codePoint);
+      if (block?.name !== name) blocks.push((block = { name, codePoints: [] }));
+      block.codePoints.push(codePoint);
     }
   }
   return blocks;

@@ -1,9 +1,8 @@
-import { Platform } from 'react-native';
 import { space } from '@/constants/theme';
 import { joinClusters } from '@/context/coverage/analyzeText';
 import { sampleOf, type SampledFont, type SampleText } from '@/context/coverage/fontSample';
 import type { Sample } from '@/context/coverage/types';
-import type { Face, TextExtents } from '@/modules/font-catalog/types';
+import type { TextExtents } from '@/modules/font-catalog/types';
 
 /** Room on both sides of a sample, which overhanging ink may use. */
 export const SAMPLE_GUTTER = space.lg;
@@ -18,6 +17,10 @@ const LARGE_OVERHANG = 0.4;
 const TYPICAL_ADVANCE = 0.5;
 /** The rest of a text may be narrower than its start. */
 const SURPLUS = 1.2;
+/** Nearby sizes then cut a text at the same place, and it is measured once. */
+const CUT_STEP = 8;
+
+const toCutStep = (count: number) => Math.ceil(count / CUT_STEP) * CUT_STEP;
 
 export interface SampleFrame {
   size: number;
@@ -26,6 +29,8 @@ export interface SampleFrame {
   maxLines: number;
   /** Without it, lines are as far apart as their ink needs. */
   lineHeight?: number;
+  /** A single line is set at this size, and scaled to `size`. */
+  heldSize?: number;
 }
 
 export interface SampleLayout {
@@ -38,6 +43,8 @@ export interface SampleLayout {
   lineHeight: number;
   left: number;
   right: number;
+  /** However it wraps, the sample takes no more lines than this. */
+  mostLines: number;
 }
 
 type Measure = (line: string) => TextExtents;
@@ -65,9 +72,9 @@ function cutToFrame(
   }
 
   const room = (width * (wrap ? maxLines + 1 : 1)) / size;
-  let part = take(Math.ceil(room / WIDE_ADVANCE));
+  let part = take(toCutStep(room / WIDE_ADVANCE));
   while (part.count < text.clusters.length && part.ink.advance < room) {
-    part = take(Math.ceil((SURPLUS * part.count * room) / part.ink.advance));
+    part = take(toCutStep((SURPLUS * part.count * room) / part.ink.advance));
   }
   return part;
 }
@@ -79,7 +86,7 @@ export function layOutInFrame(
   frame: SampleFrame,
   measure: Measure,
 ): SampleLayout {
-  const { size, wrap, lineHeight } = frame;
+  const { size, width, wrap, lineHeight } = frame;
   const { sample, line, ink } = cutToFrame(font, text, frame, measure);
 
   // Any word can end up at the edge of a wrapped line.
@@ -88,6 +95,9 @@ export function layOutInFrame(
   const room = (least: number, reach: number) => Math.max(Math.round(least), Math.ceil(reach * size) + 1);
   const above = room(LINE.above * size, ink.top);
   const below = room(LINE.below * size + 1, ink.bottom);
+  const left = room(SAMPLE_GUTTER, Math.max(...edges.map((edge) => edge.left)));
+  const right = room(SAMPLE_GUTTER, Math.max(...edges.map((edge) => edge.right)));
+  const fullLines = (ink.advance * size) / Math.max(1, width - left - right - SCROLL_BAR);
 
   return {
     sample,
@@ -95,40 +105,21 @@ export function layOutInFrame(
     above,
     below,
     lineHeight: Math.round(lineHeight ?? above + below),
-    left: room(SAMPLE_GUTTER, Math.max(...edges.map((edge) => edge.left))),
-    right: room(SAMPLE_GUTTER, Math.max(...edges.map((edge) => edge.right))),
+    left,
+    right,
+    // A line wraps only where it could not hold the next one too.
+    mostLines: wrap ? 2 * Math.floor(fullLines) + joinClusters(sample.runs).split('\n').length : 1,
   };
 }
 
-/**
- * The box that puts a face's baselines where the layout has them. Text engines centre ascent and descent
- * in the line; padding makes up what that leaves short, and a negative margin takes back what is over.
- */
-export function textBox(
-  { size, above, below, lineHeight, left, right }: SampleLayout,
-  { ascent, descent }: Face,
-) {
-  const centred = (lineHeight + (ascent - descent) * size) / 2;
-  // In a line too low for the font, iOS keeps the whole descent instead.
-  const baseline = Math.round(
-    Platform.OS === 'ios' ? Math.min(centred, lineHeight - descent * size) : centred,
-  );
-  const top = above - baseline;
-  const bottom = below - (lineHeight - baseline);
-  return {
-    fontSize: size,
-    lineHeight,
-    paddingTop: Math.max(0, top),
-    marginTop: Math.min(0, top),
-    paddingBottom: Math.max(0, bottom),
-    marginBottom: Math.min(0, bottom),
-    paddingLeft: left,
-    paddingRight: right,
-  };
-}
+export const heightOfLines = ({ above, below, lineHeight }: SampleLayout, lines: number) =>
+  above + (lines - 1) * lineHeight + below;
+
+export const usualLineHeight = (size: number) =>
+  Math.round(LINE.above * size) + Math.round(LINE.below * size + 1);
 
 /** The height to hold for a sample whose face is not ready. */
 export function expectedHeight(clusterCount: number, { size, width, wrap, maxLines }: SampleFrame): number {
   const lines = wrap ? Math.min(maxLines, Math.ceil((clusterCount * TYPICAL_ADVANCE * size) / width)) : 1;
-  return Math.max(1, lines) * (Math.round(LINE.above * size) + Math.round(LINE.below * size + 1));
+  return Math.max(1, lines) * usualLineHeight(size);
 }

@@ -58,7 +58,7 @@ export function createSampleServices(mode: SampleMode): FontServices {
     platform: {
       requestAccess: async () => {},
       dropSnapshot: async () => {},
-      loadFace: async (postScriptName, axes) => loadSampleFace(findFont(postScriptName), axes),
+      loadFace: async (postScriptName, { axes } = {}) => loadSampleFace(findFont(postScriptName), axes),
       readDetails: async (postScriptName) => findFont(postScriptName).details,
       inspectFile: async () => ({ exists: false, shareable: false }),
       shareFile: notSupported,

@@ -149,3 +149,23 @@ test('a wrapped row stops at 24 lines until Show all @both-widths', async ({ pag
   await page.getByText('Show all').click();
   await expect.poll(height).toBeGreaterThan(2 * of24Lines);
 });
+
+test('a paragraph folds at 24 lines even when each is half empty', async ({ page }) => {
+  await openApp(page, {
+    sampleText: 'm'.repeat(10),
+    wrap: true,
+    columnCount: 4,
+    columns: filteredBy('comic'),
+  });
+  const column = page.getByTestId('column-0');
+  const lettersInLine = await sampleOf(column, 'ComicNeue-Regular').evaluate((sample) => {
+    const range = new Range();
+    range.selectNodeContents(sample);
+    return (10 * (sample.clientWidth - 32)) / range.getBoundingClientRect().width;
+  });
+  const halfLine = `${'m'.repeat(Math.ceil(lettersInLine / 2))} `;
+  await setText(page, halfLine.repeat(25));
+  await expect(column.getByText('Show all')).toHaveCount(1);
+  await setText(page, halfLine.repeat(24));
+  await expect(column.getByText('Show all')).toHaveCount(0);
+});

@@ -1,6 +1,7 @@
 import '@/test/support/phone/hermes';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { AppState, Modal } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createSampleServices } from '@/dev/sample/sampleServices';
 import { createFontServices } from '@/modules/font-catalog';
 import { layOut, open, press, settle, withPlatform } from '@/test/support/phone/screens';
@@ -29,6 +30,30 @@ test('a sample names one face, with no weight or style, and ignores the system t
   const sample = latoRow().getByTestId('font-sample');
   expect(sample).toHaveStyle({ fontSize: 36, fontWeight: undefined, fontStyle: undefined });
   expect(sample).toHaveProp('allowFontScaling', false);
+});
+
+/** A touch is offered to each view from the root down, and then held. */
+async function hold(element) {
+  const path = [];
+  for (let view = element; view; view = view.parent) if (typeof view.type === 'string') path.unshift(view);
+  const event = { nativeEvent: {} };
+  for (const view of path) expect(view.props.onStartShouldSetResponderCapture?.(event)).toBeFalsy();
+  act(() => fireGestureHandler(getByGestureTestId('long-press')));
+  await layOut();
+}
+
+test('a long press goes to the chevron or the row under it, and beside the rows to nothing', async () => {
+  await open();
+  await hold(latoRow().getByTestId('expand'));
+  expect(screen.getByTestId('row-DejaVuSans-Bold')).toBeOnTheScreen();
+  expect(screen.queryByTestId('action-details')).toBeNull();
+
+  await hold(screen.getAllByTestId('font-sample')[0]);
+  expect(screen.getByTestId('action-details')).toBeOnTheScreen();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  await hold(screen.getByLabelText('Fonts'));
+  expect(screen.queryByTestId('action-details')).toBeNull();
 });
 
 test("Android's back button closes a sheet", async () => {
@@ -73,7 +98,12 @@ test('Show file gives the path and shares it', async () => {
 
 test('where Text cannot follow free axes, the live sample is an image', async () => {
   const services = withPlatform({
-    loadFace: async (fontFamily, axes) => ({ fontFamily, ascent: 1, descent: 0.3, imageOnly: Boolean(axes) }),
+    loadFace: async (fontFamily, { axes }) => ({
+      fontFamily,
+      ascent: 1,
+      descent: 0.3,
+      imageOnly: Boolean(axes),
+    }),
     draw: async () => 'file:///drawn.png',
   });
   const { postScriptName } = (await services.catalog.list()).find(({ family }) => /VF/.test(family));

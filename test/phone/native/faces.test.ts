@@ -64,7 +64,7 @@ it('gives a replaced font a new alias', async () => {
 });
 
 it('moves one axis and keeps the others, as an image only on iOS', async () => {
-  const face = await platform.loadFace('Flex-BlackOblique', { wght: 512.5 });
+  const face = await platform.loadFace('Flex-BlackOblique', { axes: { wght: 512.5 } });
 
   expect(drawnBy(face).axes).toEqual({ wght: 512.5, slnt: -12 });
   expect(face.imageOnly).toBe(Platform.OS === 'ios');
@@ -73,7 +73,8 @@ it('moves one axis and keeps the others, as an image only on iOS', async () => {
 it("keeps only the last faces of a drag, and never drops a row's face", async () => {
   const own = await platform.loadFace('Flex-Thin');
   const dragged = [];
-  for (let wght = 100; wght <= 900; wght += 10) dragged.push(await platform.loadFace('Flex-Thin', { wght }));
+  for (let wght = 100; wght <= 900; wght += 10)
+    dragged.push(await platform.loadFace('Flex-Thin', { axes: { wght } }));
 
   expect([...native.aliases.keys()]).toEqual([own, ...dragged.slice(-8)].map((face) => face.fontFamily));
 });
