@@ -11,6 +11,7 @@ import { layout } from '@/components/ui/layout';
 import { SearchField } from '@/components/ui/SearchField';
 import { KIND_LABELS, SHORT_KIND_LABELS, type Kind } from '@/constants/kinds';
 import { space } from '@/constants/theme';
+import { useColumnChoice } from '@/hooks/useColumnChoice';
 import { useSheet } from '@/hooks/useSheet';
 import { useColumn, useStores } from '@/hooks/useStores';
 
@@ -22,6 +23,7 @@ function kindsSummary(kinds: readonly Kind[]): string {
   return kinds.length === 1 ? SHORT_KIND_LABELS[kinds[0]] : `${kinds.length} kinds`;
 }
 
+/** Each control reads its own part of the query, so that a change redraws only that one. */
 export const ColumnFilters = memo(function ColumnFilters({
   column,
   width,
@@ -29,52 +31,77 @@ export const ColumnFilters = memo(function ColumnFilters({
   column: number;
   width: number;
 }) {
-  const { columns } = useStores();
-  const { nameFilter, kinds, favoritesOnly } = useColumn(column, (state) => state.query);
-  const [kindsRef, openKinds] = useSheet();
-  const [menuRef, openMenu] = useSheet();
   const isTight = width < ROOMY_WIDTH;
-
   return (
     <View style={[layout.row, styles.filters]}>
-      <SearchField
-        label="Filter by name"
-        testID="name-filter"
-        value={nameFilter}
-        onChangeText={(typed) => columns.setQuery(column, { nameFilter: typed })}
-        frameStyle={[layout.fill, styles.field]}
-        {...(isTight && { placeholder: 'Name', before: null, after: null })}
-      />
-      <Chip
-        ref={kindsRef}
-        label={kindsSummary(kinds)}
-        look={kinds.length > 0 ? 'accent' : 'outline'}
-        icon={isTight && kinds.length > 0 ? undefined : ChevronDown}
-        testID="kind-menu"
-        aria-label={`Kind: ${kinds.map((kind) => KIND_LABELS[kind]).join(', ') || 'any'}`}
-        aria-haspopup="dialog"
-        onPress={() => openKinds({ title: 'Kinds', content: <KindMenu column={column} />, width: 240 })}
-        style={styles.kinds}
-      />
-      <IconToggle
-        icon={Star}
-        label="Favorites only"
-        testID="favorites-only"
-        on={favoritesOnly}
-        filled={favoritesOnly}
-        onPress={() => columns.setQuery(column, { favoritesOnly: !favoritesOnly })}
-      />
-      <IconButton
-        ref={menuRef}
-        icon={Ellipsis}
-        label="Column menu"
-        testID="column-menu"
-        aria-haspopup="dialog"
-        onPress={() => openMenu({ title: `Column ${column + 1}`, content: <ColumnMenu column={column} /> })}
-      />
+      <NameFilter column={column} isTight={isTight} />
+      <KindChip column={column} isTight={isTight} />
+      <FavoritesToggle column={column} />
+      <MenuButton column={column} />
     </View>
   );
 });
+
+function NameFilter({ column, isTight }: { column: number; isTight: boolean }) {
+  const { columns } = useStores();
+  return (
+    <SearchField
+      label="Filter by name"
+      testID="name-filter"
+      value={useColumn(column, ({ query }) => query.nameFilter)}
+      onChangeText={(nameFilter) => columns.setQuery(column, { nameFilter })}
+      frameStyle={[layout.fill, styles.field]}
+      {...(isTight && { placeholder: 'Name', before: null, after: null })}
+    />
+  );
+}
+
+function KindChip({ column, isTight }: { column: number; isTight: boolean }) {
+  const kinds = useColumn(column, ({ query }) => query.kinds);
+  const [anchorRef, openSheet] = useSheet();
+  return (
+    <Chip
+      ref={anchorRef}
+      label={kindsSummary(kinds)}
+      look={kinds.length > 0 ? 'accent' : 'outline'}
+      icon={isTight && kinds.length > 0 ? undefined : ChevronDown}
+      testID="kind-menu"
+      aria-label={`Kind: ${kinds.map((kind) => KIND_LABELS[kind]).join(', ') || 'any'}`}
+      aria-haspopup="dialog"
+      onPress={() => openSheet({ title: 'Kinds', content: <KindMenu column={column} />, width: 240 })}
+      style={styles.kinds}
+    />
+  );
+}
+
+function FavoritesToggle({ column }: { column: number }) {
+  const { chooseQuery } = useColumnChoice(column);
+  const favoritesOnly = useColumn(column, ({ query }) => query.favoritesOnly);
+  return (
+    <IconToggle
+      icon={Star}
+      label="Favorites only"
+      testID="favorites-only"
+      on={favoritesOnly}
+      filled={favoritesOnly}
+      {...chooseQuery(() => ({ favoritesOnly: !favoritesOnly }))}
+    />
+  );
+}
+
+function MenuButton({ column }: { column: number }) {
+  const [anchorRef, openSheet] = useSheet();
+  return (
+    <IconButton
+      ref={anchorRef}
+      icon={Ellipsis}
+      label="Column menu"
+      testID="column-menu"
+      aria-haspopup="dialog"
+      onPress={() => openSheet({ title: `Column ${column + 1}`, content: <ColumnMenu column={column} /> })}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   filters: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },

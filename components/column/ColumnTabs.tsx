@@ -7,8 +7,9 @@ import { memoShell } from '@/components/ui/memoShell';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import type { TabCounts } from '@/context/columns/buildRows';
+import { useColumnChoice } from '@/hooks/useColumnChoice';
 import { useSpokenOnIos } from '@/hooks/useSpokenOnIos';
-import { useCatalog, useColumn, useStores } from '@/hooks/useStores';
+import { useCatalog, useColumn } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
 const TABS = [
@@ -41,7 +42,7 @@ export const ColumnTabs = memo(function ColumnTabs({ column, ...counts }: TabCou
 type TabProps = PropsWithChildren<{ column: number; tab: keyof TabCounts }>;
 
 const Tab = memoShell(function Tab({ column, tab, children }: TabProps) {
-  const { columns } = useStores();
+  const { chooseTab } = useColumnChoice(column);
   const { ink } = useTheme();
   const isCurrent = useColumn(column, (state) => state.tab === tab);
   return (
@@ -50,7 +51,7 @@ const Tab = memoShell(function Tab({ column, tab, children }: TabProps) {
       testID={`tab-${tab}`}
       aria-selected={isCurrent}
       feedback="fade"
-      onPress={() => !isCurrent && columns.setTab(column, tab)}
+      {...chooseTab(tab)}
       style={[layout.shrink, styles.tab]}
     >
       <Label variant="label" tone={isCurrent ? 'ink' : 'muted'} numberOfLines={1} style={layout.figures}>

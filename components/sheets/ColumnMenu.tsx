@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { Divider, MenuHeading, MenuItem } from '@/components/ui/MenuItem';
 import { SORT_LABELS, SORTS } from '@/constants/sorts';
+import { useColumnChoice } from '@/hooks/useColumnChoice';
 import { useLanguages } from '@/hooks/useLanguages';
 import { useColumn, useSettings, useStores } from '@/hooks/useStores';
 import { LanguageMenu } from './LanguageMenu';
@@ -12,6 +13,7 @@ import { SheetScroll } from './SheetScroll';
 
 export function ColumnMenu({ column }: { column: number }) {
   const { columns, sheets } = useStores();
+  const { chooseQuery } = useColumnChoice(column);
   const query = useColumn(column, (state) => state.query);
   const groupByFamily = useSettings((settings) => settings.groupByFamily);
   const isSorted = query.similarTo === null;
@@ -68,7 +70,7 @@ export function ColumnMenu({ column }: { column: number }) {
             testID={`sort-${sort}`}
             label={SORT_LABELS[sort].name}
             checked={isSorted && query.sort === sort}
-            onPress={closing(() => columns.setQuery(column, { sort, reversed: false, similarTo: null }))}
+            {...chooseQuery(() => ({ sort, reversed: false, similarTo: null }), sheets.close)}
           />
         ))}
       </View>
@@ -79,7 +81,7 @@ export function ColumnMenu({ column }: { column: number }) {
         label="Reverse order"
         checked={isSorted && query.reversed}
         disabled={!isSorted}
-        onPress={closing(() => columns.setQuery(column, { reversed: !query.reversed }))}
+        {...chooseQuery(({ reversed }) => ({ reversed: !reversed }), sheets.close)}
       />
     </SheetScroll>
   );

@@ -1,32 +1,39 @@
 import { Divider, MenuItem } from '@/components/ui/MenuItem';
-import { KIND_LABELS, KINDS } from '@/constants/kinds';
+import { KIND_LABELS, KINDS, type Kind } from '@/constants/kinds';
 import { toggled } from '@/context/columns/columnsStore';
-import { useColumn, useStores } from '@/hooks/useStores';
+import { useColumnChoice } from '@/hooks/useColumnChoice';
+import { useColumn } from '@/hooks/useStores';
 import { SheetScroll } from './SheetScroll';
 
 export function KindMenu({ column }: { column: number }) {
-  const { columns } = useStores();
-  const kinds = useColumn(column, ({ query }) => query.kinds);
-
   return (
     <SheetScroll>
-      <MenuItem
-        role="checkbox"
-        label="Any kind"
-        checked={kinds.length === 0}
-        onPress={() => columns.setQuery(column, { kinds: [] })}
-      />
+      <AnyKindItem column={column} />
       <Divider spaced />
       {KINDS.map((kind) => (
-        <MenuItem
-          key={kind}
-          role="checkbox"
-          testID={`kind-${kind}`}
-          label={KIND_LABELS[kind]}
-          checked={kinds.includes(kind)}
-          onPress={() => columns.setQuery(column, { kinds: toggled(kinds, kind) })}
-        />
+        <KindItem key={kind} column={column} kind={kind} />
       ))}
     </SheetScroll>
+  );
+}
+
+function AnyKindItem({ column }: { column: number }) {
+  const { chooseQuery } = useColumnChoice(column);
+  const checked = useColumn(column, ({ query }) => query.kinds.length === 0);
+  return (
+    <MenuItem role="checkbox" label="Any kind" checked={checked} {...chooseQuery(() => ({ kinds: [] }))} />
+  );
+}
+
+function KindItem({ column, kind }: { column: number; kind: Kind }) {
+  const { chooseQuery } = useColumnChoice(column);
+  return (
+    <MenuItem
+      role="checkbox"
+      testID={`kind-${kind}`}
+      label={KIND_LABELS[kind]}
+      checked={useColumn(column, ({ query }) => query.kinds.includes(kind))}
+      {...chooseQuery(({ kinds }) => ({ kinds: toggled(kinds, kind) }))}
+    />
   );
 }

@@ -1,32 +1,39 @@
 import { MenuItem } from '@/components/ui/MenuItem';
-import { toggled } from '@/context/columns/columnsStore';
+import { toggled, type ColumnQuery } from '@/context/columns/columnsStore';
 import type { Language } from '@/context/languages/languageStore';
+import { useColumnChoice } from '@/hooks/useColumnChoice';
 import { useLanguages } from '@/hooks/useLanguages';
-import { useColumn, useStores } from '@/hooks/useStores';
+import { useColumn } from '@/hooks/useStores';
 import { SearchableMenu } from './SearchableMenu';
 
-export function LanguageMenu({ column }: { column: number }) {
-  const { columns } = useStores();
-  const chosen = useColumn(column, ({ query }) => query.languages);
-  const toggle = ({ code }: Language) => columns.setQuery(column, { languages: toggled(chosen, code) });
+const toggling = (language: Language) => (query: ColumnQuery) => ({
+  languages: toggled(query.languages, language.code),
+});
 
+export function LanguageMenu({ column }: { column: number }) {
+  const { chooseQuery } = useColumnChoice(column);
   return (
     <SearchableMenu
       searchLabel="Find a language"
       emptyNote="No language has that name."
       items={useLanguages()}
       keyOf={(language) => language.code}
-      onPick={toggle}
-      renderItem={(language) => (
-        <MenuItem
-          role="checkbox"
-          testID={`language-${language.code}`}
-          label={language.name}
-          detail={language.nativeName}
-          checked={chosen.includes(language.code)}
-          onPress={() => toggle(language)}
-        />
-      )}
+      onPick={(language) => chooseQuery(toggling(language)).onPress()}
+      renderItem={(language) => <LanguageItem column={column} language={language} />}
+    />
+  );
+}
+
+function LanguageItem({ column, language }: { column: number; language: Language }) {
+  const { chooseQuery } = useColumnChoice(column);
+  return (
+    <MenuItem
+      role="checkbox"
+      testID={`language-${language.code}`}
+      label={language.name}
+      detail={language.nativeName}
+      checked={useColumn(column, ({ query }) => query.languages.includes(language.code))}
+      {...chooseQuery(toggling(language))}
     />
   );
 }

@@ -9,6 +9,9 @@ declare module 'react-native' {
     'aria-haspopup'?: 'dialog';
     'aria-keyshortcuts'?: string;
   }
+  interface PressableProps {
+    delayPressIn?: number;
+  }
   interface TextProps {
     dir?: 'ltr' | 'rtl';
     'aria-level'?: number;
