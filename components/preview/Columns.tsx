@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Column } from '@/components/column/Column';
@@ -10,7 +11,12 @@ import { LiveWhileSeen } from './LiveWhileSeen';
 export const Columns = memo(function Columns({ onScrolled }: { onScrolled: (downward: boolean) => void }) {
   const { line } = useTheme();
   const count = useSettings((settings) => settings.columnCount);
-  const available = useContentWidth();
+  const isOnTop = useIsFocused();
+  const contentWidth = useContentWidth();
+  // Like every change to the rows, a new width waits until they can be measured.
+  const [available, setAvailable] = useState(contentWidth);
+  if (isOnTop && available !== contentWidth) setAvailable(contentWidth);
+
   const width = columnWidth(available, count);
   const [scrolled, setScrolled] = useState(0);
   // Phones do not always report the scroll that fewer columns, or a wider window, bring.
@@ -33,7 +39,7 @@ export const Columns = memo(function Columns({ onScrolled }: { onScrolled: (down
       style={[styles.columns, { borderColor: line }]}
     >
       {Array.from({ length: count }, (_, column) => (
-        <LiveWhileSeen key={column} isInView={isInView(column)}>
+        <LiveWhileSeen key={column} isOnTop={isOnTop} isInView={isInView(column)}>
           <Column column={column} width={width} onScrolled={onScrolled} />
         </LiveWhileSeen>
       ))}

@@ -48,6 +48,19 @@ test('the place outlasts a size change, another screen and a relaunch @both-widt
   await expect.poll(() => topRow(page)).toBe(numbered(50));
 });
 
+test('changes beneath another screen leave a list with only the rows in view', async ({ pageWithFonts }) => {
+  const page = await pageWithFonts(fonts);
+  const stars = fonts.map((_, number) => numbered(number));
+  await openApp(page, { stars, columns: [{ query: { favoritesOnly: true } }] });
+  await page.getByTestId('open-compare').click();
+  await page.getByTestId(`drop-${numbered(0)}`).click();
+  await page.setViewportSize({ width: 1000, height: 900 });
+  await page.getByTestId('back').click({ delay: 1000 });
+  await expect.poll(() => topRow(page)).toBe(numbered(1));
+  expect((await page.getByTestId('column-0').boundingBox()).width).toBe(1000);
+  expect(await page.getByTestId(/^row-/).count()).toBeLessThan(15);
+});
+
 test('a new filter starts at the top', async ({ pageWithFonts }) => {
   const page = await openAtFont50(pageWithFonts);
   await page.reload();
