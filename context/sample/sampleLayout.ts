@@ -49,6 +49,12 @@ export interface SampleLayout {
 
 type Measure = (line: string) => TextExtents;
 
+/** Lines can wrap, but overhanging ink cannot, and must leave them half of the frame. */
+function roomNeeded({ advance, left, right }: TextExtents, wrap: boolean): number {
+  const overhang = Math.max(0, left) + Math.max(0, right);
+  return wrap ? 2 * overhang : advance + overhang;
+}
+
 /** Shaping is the cost of a keystroke, so text far beyond the frame is left out. */
 function cutToFrame(
   font: SampledFont,
@@ -64,10 +70,10 @@ function cutToFrame(
 
   if (text.shortfallOf(font).drawsNothing) {
     // Nothing is lost by ending an own sample at its last whole character.
-    const room = wrap ? Infinity : (width - 2 * SAMPLE_GUTTER - SCROLL_BAR) / size;
+    const room = (width - 2 * SAMPLE_GUTTER - SCROLL_BAR) / size;
     let own = take([...font.ownSample].length);
-    while (own.count > 1 && own.ink.advance > room)
-      own = take(Math.floor((own.count * room) / own.ink.advance) || 1);
+    while (own.count > 1 && roomNeeded(own.ink, wrap) > room)
+      own = take(Math.floor((own.count * room) / roomNeeded(own.ink, wrap)) || 1);
     return own;
   }
 
