@@ -5,6 +5,7 @@ import type { Sample } from '@/context/coverage/types';
 import { SAMPLE_GUTTER } from '@/context/sample/sampleLayout';
 import { copiedColor } from '@/context/settings/settingsStore';
 import { counted, SCALED_DOWN } from '@/context/wording';
+import { useColumnChoice } from './useColumnChoice';
 import { useStars } from './useStars';
 import { useStores } from './useStores';
 import { useToastedAction } from './useToastedAction';
@@ -15,9 +16,13 @@ export interface RowPlace {
 }
 
 export function useFontActions(font: Font, { column, width }: RowPlace) {
-  const { platform, settings, catalog, columns, coverage, faces, sheets } = useStores();
+  const { platform, settings, catalog, coverage, faces, sheets } = useStores();
   const { perform, copyString } = useToastedAction();
   const { toggleStar } = useStars();
+  const likeness = useColumnChoice(column).chooseQuery(() => ({
+    similarTo: font.postScriptName,
+    nameFilter: '',
+  }));
 
   const copySample = (copy: (sample: Sample) => Promise<string>) =>
     perform(async () => {
@@ -62,15 +67,18 @@ export function useFontActions(font: Font, { column, width }: RowPlace) {
         return 'Opened the system settings';
       }, 'Not supported on this device'),
 
-    showSimilar: () =>
-      perform(async () => {
-        const { phase, library } = catalog.getState();
-        const mayHaveShape =
-          phase !== 'complete' || library.fontByName.get(font.postScriptName)?.measurements;
-        if (!mayHaveShape) return `${font.displayName} has no Latin letters to compare by`;
-        columns.setQuery(column, { similarTo: font.postScriptName, nameFilter: '' });
-        return `Ordered by likeness to ${font.displayName}`;
-      }),
+    showSimilar: {
+      ...likeness,
+      onPress: () =>
+        perform(async () => {
+          const { phase, library } = catalog.getState();
+          const mayHaveShape =
+            phase !== 'complete' || library.fontByName.get(font.postScriptName)?.measurements;
+          if (!mayHaveShape) return `${font.displayName} has no Latin letters to compare by`;
+          likeness.onPress();
+          return `Ordered by likeness to ${font.displayName}`;
+        }),
+    },
 
     toggleStar() {
       sheets.close();

@@ -58,7 +58,7 @@ export function FontActions({ font, place }: { font: Font; place: RowPlace }) {
       />
       <Divider spaced />
       <MenuItem icon={Info} label="Font details" testID="action-details" onPress={showDetails} />
-      <MenuItem icon={Shapes} label="Similar fonts" testID="action-similar" onPress={actions.showSimilar} />
+      <MenuItem icon={Shapes} label="Similar fonts" testID="action-similar" {...actions.showSimilar} />
       <MenuItem icon={FolderOpen} label="Show file" testID="action-show-file" onPress={showFile} />
       <MenuItem
         icon={ExternalLink}
