@@ -38,6 +38,7 @@ export function createStores(services: FontServices) {
     details.clear();
   });
   const languages = createLanguageStore(catalog);
+  const coverage = createCoverageStore(settings, catalog);
 
   return {
     platform,
@@ -48,10 +49,11 @@ export function createStores(services: FontServices) {
     recents,
     catalog,
     languages,
-    coverage: createCoverageStore(settings, catalog),
-    draft: createDraftStore(settings, recents, () =>
-      toasts.show(`The sample was cut to ${counted(SAMPLE_MAX_CHARACTERS, 'character')}`),
-    ),
+    coverage,
+    draft: createDraftStore(settings, recents, {
+      onCut: () => toasts.show(`The sample was cut to ${counted(SAMPLE_MAX_CHARACTERS, 'character')}`),
+      onLikelyText: coverage.judgeAhead,
+    }),
     faces,
     details,
     heldSizes: createHeldSizeStore(settings, columns, Platform.OS === 'web'),

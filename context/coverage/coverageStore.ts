@@ -34,5 +34,9 @@ export function createCoverageStore(settings: SettingsStore, catalog: CatalogSto
     store.setState(judgeSampleText());
   });
 
-  return store;
+  return {
+    ...store,
+    /** Does the look-ups for a text that is about to become the sample. Nothing shows it yet. */
+    judgeAhead: (text: string) => void judge(analyzeText(text).codePoints),
+  };
 }

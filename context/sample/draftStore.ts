@@ -4,8 +4,18 @@ import type { SettingsStore } from '@/context/settings/settingsStore';
 import { limitSample } from './limitSample';
 import type { RecentsStore } from './recentsStore';
 
+interface DraftListeners {
+  onCut: () => void;
+  /** Halfway through the pause: the key has shown, and the thread has nothing else to do. */
+  onLikelyText: (text: string) => void;
+}
+
 /** What the sample field holds. It becomes the sample text once typing pauses. */
-export function createDraftStore(settings: SettingsStore, recents: RecentsStore, onCut: () => void) {
+export function createDraftStore(
+  settings: SettingsStore,
+  recents: RecentsStore,
+  { onCut, onLikelyText }: DraftListeners,
+) {
   const store = createStore(() => ({ text: settings.getState().sampleText }));
   let timers: ReturnType<typeof setTimeout>[] = [];
   let isComposing = false;
@@ -31,7 +41,11 @@ export function createDraftStore(settings: SettingsStore, recents: RecentsStore,
   function type(text: string) {
     replaceText(text);
     if (isComposing) return;
-    timers = [setTimeout(publish, TYPING_DEBOUNCE_MS), setTimeout(remember, RECENT_AFTER_IDLE_MS)];
+    timers = [
+      setTimeout(() => onLikelyText(store.getState().text), TYPING_DEBOUNCE_MS / 2),
+      setTimeout(publish, TYPING_DEBOUNCE_MS),
+      setTimeout(remember, RECENT_AFTER_IDLE_MS),
+    ];
   }
 
   return {

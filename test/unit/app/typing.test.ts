@@ -26,6 +26,19 @@ test('typing becomes the sample after 100 ms, and a recent text after 2 s', () =
   expect(recentTexts()).toEqual(['ab']);
 });
 
+test('a text that is taken back before the pause ends moves no font', () => {
+  const verdicts = () => [...stores.coverage.getState().verdicts];
+  stores.draft.type('az');
+  jest.advanceTimersByTime(99);
+  expect(verdicts()).toEqual([0]);
+  stores.draft.type('a');
+  jest.advanceTimersByTime(100);
+  expect(verdicts()).toEqual([0]);
+  stores.draft.type('az');
+  jest.advanceTimersByTime(100);
+  expect(verdicts()).toEqual([1]);
+});
+
 test('a chosen text acts at once, and overrides pending typing', () => {
   stores.draft.type('typed');
   stores.draft.choose('chosen');
