@@ -1,6 +1,7 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
 /** More than any window shows. */
 const HEAD_ROWS = 100;
@@ -16,8 +17,11 @@ export function useListHead<Row>(
   startsAtTop: boolean,
 ) {
   const [isAtTop, setAtTop] = useState(startsAtTop);
-  const listed = useMemo(() => (isAtTop ? rows.slice(0, HEAD_ROWS) : rows), [isAtTop, rows]);
-  const roomForRest = (rows.length - listed.length) * rowHeight;
+  const headOf = useShallow((all: readonly Row[]) => all.slice(0, HEAD_ROWS));
+  const listed = isAtTop ? headOf(rows) : rows;
+  const rest = rows.length - listed.length;
+  // Rounded, so that a few rows more or less far below leave the list alone.
+  const roomForRest = Number(rest.toPrecision(2)) * rowHeight;
 
   const [wanted, setWanted] = useState<{ index: number }>();
   useEffect(() => {
@@ -36,7 +40,8 @@ export function useListHead<Row>(
     lastOffset.current = contentOffset.y;
     const toEnd = Math.max(0, contentSize.height - layoutMeasurement.height - contentOffset.y);
     // The rows may not be as high as their room, so a jump into it goes on to the row that it meant.
-    if (contentOffset.y > 0 && toEnd < roomForRest) reveal(rows.length - 1 - Math.floor(toEnd / rowHeight));
+    if (contentOffset.y > 0 && toEnd < roomForRest)
+      reveal(rows.length - 1 - Math.floor((toEnd / roomForRest) * rest));
     else setAtTop(contentOffset.y <= 0);
   }
 

@@ -1,6 +1,7 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, type KeyboardEvent, type RefObject } from 'react';
 import type { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import type { RowFocus } from '@/context/columns/rowFocus';
 
@@ -39,7 +40,7 @@ export function useListKeys(
       focus.settleOn(firstInView);
   }
 
-  return { onKeyDown, keepTabStopInView };
+  return { onKeyDown, keepTabStopInView: useLatestCallback(keepTabStopInView) };
 }
 
 /** Says whether this row is the list's tab stop, and takes the focus when the keys send it here. */

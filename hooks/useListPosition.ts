@@ -1,5 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { placeAfterLeaving, rowKey, type Row } from '@/context/columns/buildRows';
 import { useStores } from './useStores';
 
@@ -68,17 +69,20 @@ export function useListPosition(
     }
   }
 
+  function onUserScroll() {
+    gestureFrom.current = listRef.current?.getState().scroll ?? null;
+  }
+
+  const maintainVisibleContentPosition = useMemo(
+    // A list at its top stays there when fonts arrive above its first row.
+    () => ({ size: true, data: true, shouldRestorePosition: () => isScrolled.current }),
+    [],
+  );
+
   return {
     initialScrollIndex,
     onScroll,
-    onUserScroll() {
-      gestureFrom.current = listRef.current?.getState().scroll ?? null;
-    },
-    maintainVisibleContentPosition: {
-      size: true,
-      data: true,
-      // A list at its top stays there when fonts arrive above its first row.
-      shouldRestorePosition: () => isScrolled.current,
-    },
+    onUserScroll: useLatestCallback(onUserScroll),
+    maintainVisibleContentPosition,
   };
 }

@@ -18,10 +18,6 @@ interface Props {
 
 export const Column = memo(function Column({ column, width, onScrolled }: Props) {
   const { surface, line } = useTheme();
-  const { rows, counts } = useColumnRows(column);
-  const place = useMemo(() => ({ column, width }), [column, width]);
-  // The change that fills an empty column has enough to do in the others.
-  const isListDue = useDeferredValue(rows.length > 0);
 
   return (
     <View
@@ -36,6 +32,19 @@ export const Column = memo(function Column({ column, width, onScrolled }: Props)
     >
       <ColumnFilters column={column} width={width} />
       <QueryChips column={column} />
+      <Results column={column} width={width} onScrolled={onScrolled} />
+    </View>
+  );
+});
+
+function Results({ column, width, onScrolled }: Props) {
+  const { rows, counts } = useColumnRows(column);
+  const place = useMemo(() => ({ column, width }), [column, width]);
+  // The change that fills an empty column has enough to do in the others.
+  const isListDue = useDeferredValue(rows.length > 0);
+
+  return (
+    <>
       <ColumnTabs column={column} rendered={counts.rendered} missing={counts.missing} />
       {rows.length > 0 ? (
         <SampleSurface style={layout.fill}>
@@ -44,8 +53,8 @@ export const Column = memo(function Column({ column, width, onScrolled }: Props)
       ) : (
         <EmptyColumn column={column} counts={counts} />
       )}
-    </View>
+    </>
   );
-});
+}
 
 const styles = StyleSheet.create({ column: { scrollSnapAlign: 'start' }, ruled: { borderLeftWidth: 1 } });

@@ -1,6 +1,7 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import type { RefObject } from 'react';
-import { Platform, View } from 'react-native';
+import { useMemo, type RefObject } from 'react';
+import { Platform, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { RowFocus } from '@/context/columns/rowFocus';
 import { useListHead } from '@/hooks/useListHead';
 import { useListKeys } from '@/hooks/useListKeys';
@@ -28,6 +29,13 @@ export function LongList<Row>({ listRef, focus, question, data, paddingBottom, .
   const { onKeyDown, keepTabStopInView } = useListKeys(listRef, focus, data.length, head.reveal);
   useTopOnChange(listRef, question, head.isAtTop);
 
+  const onScroll = useLatestCallback((event: NativeSyntheticEvent<NativeScrollEvent>) => {
+    head.followScroll(event.nativeEvent);
+    props.onScroll?.(event);
+  });
+  const roomBelow = paddingBottom + head.roomForRest;
+  const contentStyle = useMemo(() => ({ paddingBottom: roomBelow }), [roomBelow]);
+
   return (
     <View onKeyDown={onKeyDown} style={layout.fill}>
       <LegendList
@@ -37,12 +45,9 @@ export function LongList<Row>({ listRef, focus, question, data, paddingBottom, .
         data={head.listed}
         recycleItems
         drawDistance={DRAW_DISTANCE}
-        onScroll={(event) => {
-          head.followScroll(event.nativeEvent);
-          props.onScroll?.(event);
-        }}
+        onScroll={onScroll}
         onFirstVisibleItemChanged={keepTabStopInView}
-        contentContainerStyle={{ paddingBottom: paddingBottom + head.roomForRest }}
+        contentContainerStyle={contentStyle}
         style={useListStyle()}
       />
     </View>
