@@ -3,7 +3,7 @@ type Job = () => void;
 /** Jobs that come in several frames within this time are a stream, as in a scroll. */
 const STREAM_GAP_MS = 150;
 /** Later in a frame than this, a job would cost the next one. */
-const LATEST_START_MS = 12;
+const LATEST_START_MS = 10;
 /** On a slow device no frame has time left, and samples must still come. */
 const MOST_FRAMES_SKIPPED = 2;
 
