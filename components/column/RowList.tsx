@@ -55,7 +55,6 @@ export const RowList = memo(function RowList({ rows, place, onScrolled }: Props)
         itemsAreEqual={isSameRow}
         renderItem={renderItem}
         estimatedItemSize={ROW_HEIGHT}
-
         paddingBottom={bottom}
         {...position}
       />

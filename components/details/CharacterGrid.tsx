@@ -87,7 +87,6 @@ export function CharacterGrid({ font, details, width, style }: Props) {
                 />
               )}
               estimatedItemSize={CELL_SIZE}
-
               paddingBottom={paddingBottom}
             />
           </View>

@@ -24,6 +24,8 @@ function createLongPress() {
     swallowEndingClick();
     claimant(absoluteX, absoluteY);
   });
+  // A touch that stops a scroll reaches no view here, and must not go to the last one's claimant.
+  gesture.onFinalize(() => claim(null));
 
   return { claim, gesture };
 }
