@@ -6,6 +6,7 @@ import type { Column, ColumnQuery } from '@/context/columns/columnsStore';
 import { listEntries } from '@/context/columns/listEntries';
 import { joinClusters } from '@/context/coverage/analyzeText';
 import { sampleOf } from '@/context/coverage/fontSample';
+import { languagesWithCodes } from '@/context/languages/languageStore';
 import { usualLineHeight } from '@/context/sample/sampleLayout';
 import { useStores } from './useStores';
 
@@ -33,7 +34,7 @@ export function useColumnChoice(column: number) {
       library: catalog.getState().library,
       groupByFamily,
       starred: favorites.getState().starred,
-      languages: languages.getState().languages,
+      languages: languagesWithCodes(languages.getState().languages, query.languages),
       canWrite: languages.canWrite,
     });
     const { rows } = buildRows(entries, coverage.getState().verdicts, tab, expansion);

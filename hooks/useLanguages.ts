@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { languagesWithCodes } from '@/context/languages/languageStore';
 import { useStores } from './useStores';
 
 /** Every language, once they have loaded. */
@@ -13,5 +14,5 @@ export function useLanguages() {
 
 export function useChosenLanguages(codes: readonly string[]) {
   const languages = useStore(useStores().languages, (state) => (codes.length > 0 ? state.languages : null));
-  return useMemo(() => languages?.filter(({ code }) => codes.includes(code)) ?? [], [languages, codes]);
+  return useMemo(() => languagesWithCodes(languages ?? [], codes), [languages, codes]);
 }

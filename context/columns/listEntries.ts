@@ -9,7 +9,7 @@ interface Sources {
   library: Library;
   groupByFamily: boolean;
   starred: ReadonlyMap<string, unknown> | null;
-  /** At least those that the query names. */
+  /** Those that the query names. */
   languages: readonly Language[];
   canWrite: (font: Font, language: Language) => boolean;
 }
@@ -41,8 +41,6 @@ export function listEntries(
   return selectEntries(inOrder(library, groupByFamily, query), {
     query,
     isStarred: (font) => starred?.has(font.postScriptName) ?? false,
-    languageTests: languages
-      .filter(({ code }) => query.languages.includes(code))
-      .map((language) => (font) => canWrite(font, language)),
+    languageTests: languages.map((language) => (font) => canWrite(font, language)),
   });
 }

@@ -13,6 +13,9 @@ export interface Language {
   codePoints: readonly number[];
 }
 
+export const languagesWithCodes = (languages: readonly Language[], codes: readonly string[]) =>
+  languages.filter(({ code }) => codes.includes(code));
+
 const LAST_BASIC_LATIN = 0x7f;
 
 /** A dingbat font has something at every Latin letter, yet cannot write English. */
